@@ -1,0 +1,16 @@
+//! Active US weather alerts.
+
+mod handlers;
+pub mod schema;
+
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+
+use crate::state::SharedState;
+
+pub fn build_routes() -> OpenApiRouter<SharedState> {
+    OpenApiRouter::new().routes(routes!(handlers::list_alerts))
+}
+
+#[derive(Default)]
+pub struct AlertStore {}

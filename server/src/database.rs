@@ -1,0 +1,44 @@
+//! The PostgreSQL pool and the schema migrations.
+
+use std::time::Duration;
+
+use ambermile_migration::Migrator;
+use anyhow::Context;
+use sea_orm::{DatabaseConnection, SqlxPostgresConnector};
+use sea_orm_migration::MigratorTrait;
+use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
+use sqlx::{ConnectOptions, Connection, PgConnection};
+
+/// How long a request waits for a connection before it is answered with 503.
+pub const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
+const MIGRATION_LOCK_KEY: i64 = i64::from_be_bytes(*b"ambermil");
+
+/// Opens one connection outside the pool. Unlike the pool, it reports why PostgreSQL is unreachable.
+pub async fn open_connection(options: &PgConnectOptions) -> anyhow::Result<PgConnection> {
+    let cause = match tokio::time::timeout(ACQUIRE_TIMEOUT, options.connect()).await {
+        Ok(Ok(connection)) => return Ok(connection),
+        Ok(Err(error)) => error.to_string(),
+        Err(_) => format!("no answer within {ACQUIRE_TIMEOUT:?}"),
+    };
+    let (host, port) = (options.get_host(), options.get_port());
+    anyhow::bail!("cannot connect to PostgreSQL at {host}:{port} (DATABASE_URL): {cause}")
+}
+
+pub async fn open_pool(options: PgConnectOptions, pool_size: u32) -> anyhow::Result<DatabaseConnection> {
+    let options = options.disable_statement_logging();
+    open_connection(&options).await?.close().await?;
+    let pool = PgPoolOptions::new().max_connections(pool_size).acquire_timeout(ACQUIRE_TIMEOUT).connect_lazy_with(options);
+    Ok(SqlxPostgresConnector::from_sqlx_postgres_pool(pool))
+}
+
+/// Applies pending migrations, the job queue's included. An advisory lock serialises instances that start together.
+pub async fn run_migrations(database: &DatabaseConnection) -> anyhow::Result<()> {
+    let pool = database.get_postgres_connection_pool();
+    let mut lock_connection = open_connection(&pool.connect_options()).await?;
+    sqlx::query("SELECT pg_advisory_lock($1)").bind(MIGRATION_LOCK_KEY).execute(&mut lock_connection).await?;
+
+    Migrator::up(database, None).await.context("schema migration failed")?;
+    apalis_postgres::PostgresStorage::setup(pool).await.context("job queue migration failed")?;
+
+    Ok(lock_connection.close().await?)
+}

@@ -1,0 +1,8 @@
+//! SeaORM entities, one table a file.
+
+pub mod feed;
+pub mod incident;
+pub mod login_code;
+pub mod profile;
+pub mod session;
+pub mod vote;
