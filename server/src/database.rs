@@ -27,7 +27,8 @@ pub async fn open_connection(options: &PgConnectOptions) -> anyhow::Result<PgCon
 pub async fn open_pool(options: PgConnectOptions, pool_size: u32) -> anyhow::Result<DatabaseConnection> {
     let options = options.disable_statement_logging();
     open_connection(&options).await?.close().await?;
-    let pool = PgPoolOptions::new().max_connections(pool_size).acquire_timeout(ACQUIRE_TIMEOUT).connect_lazy_with(options);
+    let pool =
+        PgPoolOptions::new().max_connections(pool_size).acquire_timeout(ACQUIRE_TIMEOUT).connect_lazy_with(options);
     Ok(SqlxPostgresConnector::from_sqlx_postgres_pool(pool))
 }
 

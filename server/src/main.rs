@@ -47,7 +47,9 @@ async fn run_command(command: Option<Command>) -> anyhow::Result<()> {
         None => run_server().await,
         Some(Command::Migrate) => migrate_database().await,
         Some(Command::CheckFeed(arguments)) => feeds::check_feed(arguments).await,
-        Some(Command::WriteOpenapi { output_file }) => Ok(std::fs::write(output_file, router::render_openapi_document()?)?),
+        Some(Command::WriteOpenapi { output_file }) => {
+            Ok(std::fs::write(output_file, router::render_openapi_document()?)?)
+        }
     }
 }
 

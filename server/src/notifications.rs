@@ -28,8 +28,11 @@ pub trait Subscriber: Send + Sync + 'static {
 
 /// Sends `payload` (under 8,000 bytes) to every instance, this one included, when `connection` commits.
 pub async fn send_notification(connection: &impl ConnectionTrait, channel: &str, payload: &str) -> Result<(), DbErr> {
-    let statement =
-        Statement::from_sql_and_values(DbBackend::Postgres, "SELECT pg_notify($1, $2)", [channel.into(), payload.into()]);
+    let statement = Statement::from_sql_and_values(
+        DbBackend::Postgres,
+        "SELECT pg_notify($1, $2)",
+        [channel.into(), payload.into()],
+    );
     connection.execute_raw(statement).await?;
     Ok(())
 }

@@ -17,7 +17,8 @@ use crate::config::Environment;
 pub fn init_logging(environment: &Environment) -> anyhow::Result<()> {
     let level: LevelFilter = environment.read_or_default("LOG_LEVEL", "info")?;
     let filter = Targets::new().with_default(LevelFilter::ERROR).with_target("ambermile", level);
-    let output = tracing_subscriber::fmt::layer().with_writer(std::io::stderr).with_ansi(std::io::stderr().is_terminal());
+    let output =
+        tracing_subscriber::fmt::layer().with_writer(std::io::stderr).with_ansi(std::io::stderr().is_terminal());
     tracing_subscriber::registry().with(filter).with(output).init();
     Ok(())
 }

@@ -1,5 +1,3 @@
-
-
 use ambermile_server::clock::Clock;
 use chrono::{DateTime, SubsecRound, TimeDelta, Utc};
 use parking_lot::Mutex;

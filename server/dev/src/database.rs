@@ -65,7 +65,8 @@ impl Drop for TemporaryDatabase {
 
 #[tokio::main(flavor = "current_thread")]
 async fn drop_database(options: &PgConnectOptions) -> anyhow::Result<()> {
-    execute_maintenance_statement(options, format!("DROP DATABASE {} WITH (FORCE)", quote_database_name(options)?)).await
+    execute_maintenance_statement(options, format!("DROP DATABASE {} WITH (FORCE)", quote_database_name(options)?))
+        .await
 }
 
 fn quote_database_name(options: &PgConnectOptions) -> anyhow::Result<String> {

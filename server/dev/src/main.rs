@@ -6,7 +6,9 @@ use std::time::Duration;
 
 use ambermile_dev::clock::FakeClock;
 use ambermile_dev::config::create_app_config;
-use ambermile_dev::database::{TemporaryDatabase, claim_empty_database, create_database_if_absent, read_database_options};
+use ambermile_dev::database::{
+    TemporaryDatabase, claim_empty_database, create_database_if_absent, read_database_options,
+};
 use ambermile_dev::mail::FakeMailer;
 use ambermile_dev::oidc::create_fake_issuer;
 use ambermile_dev::routes::{DevState, build_dev_router};
@@ -95,13 +97,15 @@ async fn run_server(arguments: Arguments, database_options: &PgConnectOptions) -
     let app = AppState::start(config, dependencies).await?;
     serve::cancel_on_signal(app.shutdown.clone())?;
 
-    let samples = Samples { enabled_kinds: select_sample_kinds(&arguments, is_development_database), ..Samples::default() };
+    let samples =
+        Samples { enabled_kinds: select_sample_kinds(&arguments, is_development_database), ..Samples::default() };
     samples.publish_all(&app).await;
     let dev_state = Arc::new(DevState { app: app.clone(), clock, mailer, samples });
     app.spawn_until_shutdown(refresh_samples(dev_state.clone()));
     gazetteer_preload.await?;
 
-    let router = router::build_router(&app).merge(build_dev_router(dev_state)).merge(issuer_router).layer(create_cors_layer());
+    let router =
+        router::build_router(&app).merge(build_dev_router(dev_state)).merge(issuer_router).layer(create_cors_layer());
     println!("listening on {listen_url} with database {}", database_options.get_database().unwrap_or_default());
     serve::serve_until_shutdown(listener, router, app).await;
     Ok(())

@@ -35,7 +35,11 @@ pub fn build_dev_router(state: Arc<DevState>) -> Router {
         .with_state(state)
 }
 
-async fn require_loopback(ConnectInfo(peer): ConnectInfo<SocketAddr>, request: Request, next: Next) -> ApiResult<Response> {
+async fn require_loopback(
+    ConnectInfo(peer): ConnectInfo<SocketAddr>,
+    request: Request,
+    next: Next,
+) -> ApiResult<Response> {
     if !peer.ip().to_canonical().is_loopback() {
         return Err(ApiError::new(ErrorCode::NotFound, "/dev routes answer on loopback only"));
     }

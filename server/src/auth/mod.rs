@@ -9,7 +9,14 @@ use utoipa_axum::routes;
 use crate::state::SharedState;
 
 pub fn build_routes() -> OpenApiRouter<SharedState> {
-    OpenApiRouter::new().routes(routes!(handlers::start_sign_in)).routes(routes!(handlers::verify_code)).routes(routes!(handlers::list_sign_in_providers)).routes(routes!(handlers::authorize_oidc)).routes(routes!(handlers::handle_oidc_callback)).routes(routes!(handlers::exchange_oidc_code)).routes(routes!(handlers::delete_session))
+    OpenApiRouter::new()
+        .routes(routes!(handlers::start_sign_in))
+        .routes(routes!(handlers::verify_code))
+        .routes(routes!(handlers::list_sign_in_providers))
+        .routes(routes!(handlers::authorize_oidc))
+        .routes(routes!(handlers::handle_oidc_callback))
+        .routes(routes!(handlers::exchange_oidc_code))
+        .routes(routes!(handlers::delete_session))
 }
 
 #[async_trait::async_trait]

@@ -9,7 +9,10 @@ use utoipa_axum::routes;
 use crate::state::SharedState;
 
 pub fn build_routes() -> OpenApiRouter<SharedState> {
-    OpenApiRouter::new().routes(routes!(handlers::list_incidents, handlers::create_incident)).routes(routes!(handlers::get_incident, handlers::update_incident, handlers::delete_incident)).routes(routes!(handlers::cast_vote))
+    OpenApiRouter::new()
+        .routes(routes!(handlers::list_incidents, handlers::create_incident))
+        .routes(routes!(handlers::get_incident, handlers::update_incident, handlers::delete_incident))
+        .routes(routes!(handlers::cast_vote))
 }
 
 #[derive(Default)]

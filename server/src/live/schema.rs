@@ -31,14 +31,22 @@ pub enum LiveServerMessage {
     /// Acknowledges `authenticate`.
     Authenticated,
     /// An incident in the viewport was created, edited or voted on.
-    IncidentChanged { incident: IncidentSummary },
-    IncidentRemoved { id: Uuid },
+    IncidentChanged {
+        incident: IncidentSummary,
+    },
+    IncidentRemoved {
+        id: Uuid,
+    },
     /// Events may have been missed: the client refetches its viewport.
     ResyncRequired,
-    Notification { notification: ReportNotification },
+    Notification {
+        notification: ReportNotification,
+    },
     /// Sent every 25 s.
     Heartbeat,
-    Error { error: ApiError },
+    Error {
+        error: ApiError,
+    },
 }
 
 /// Tells a reporter what other users did with their report.

@@ -72,7 +72,8 @@ impl TestAppBuilder {
         let state = AppState::start(config, dependencies).await.unwrap();
         tokio::spawn(serve::serve_until_shutdown(listener, router::build_router(&state), state.clone()));
 
-        let client = Client::builder().no_proxy().tls_certs_only([]).redirect(redirect::Policy::none()).build().unwrap();
+        let client =
+            Client::builder().no_proxy().tls_certs_only([]).redirect(redirect::Policy::none()).build().unwrap();
         TestApp { state, clock: self.clock, mailer: self.mailer, base_url, client, database: temporary_database }
     }
 }

@@ -26,5 +26,6 @@ pub async fn wait_until(description: &str, mut condition: impl AsyncFnMut() -> b
 
 /// Returns the path of a real agency file. Tests that call it are `#[ignore = "needs FEED_SAMPLES_DIRECTORY"]`.
 pub fn get_sample_path(relative_path: &str) -> PathBuf {
-    PathBuf::from(std::env::var("FEED_SAMPLES_DIRECTORY").expect("FEED_SAMPLES_DIRECTORY is not set")).join(relative_path)
+    PathBuf::from(std::env::var("FEED_SAMPLES_DIRECTORY").expect("FEED_SAMPLES_DIRECTORY is not set"))
+        .join(relative_path)
 }

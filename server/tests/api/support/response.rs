@@ -13,7 +13,11 @@ pub struct TestResponse {
 
 pub async fn send_request(request: RequestBuilder) -> TestResponse {
     let response = request.send().await.unwrap();
-    TestResponse { status: response.status(), headers: response.headers().clone(), body: response.bytes().await.unwrap() }
+    TestResponse {
+        status: response.status(),
+        headers: response.headers().clone(),
+        body: response.bytes().await.unwrap(),
+    }
 }
 
 impl TestResponse {
