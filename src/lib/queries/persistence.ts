@@ -1,0 +1,100 @@
+/**
+ * Keeps query answers across restarts without keeping a location history: the device has a fixed set of slots, and
+ * each slot stores only its latest answer.
+ */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { hashKey, useQueryClient, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
+import { useEffect } from 'react';
+import * as z from 'zod';
+
+import type { Unsubscribe } from '@/lib/services';
+import { createPersistedStore } from '@/lib/stores/createPersistedStore';
+
+const STORAGE_KEY = 'ambermile.queryCache';
+/** Raise it when a persisted response changes shape; the stored cache is then discarded. */
+const FORMAT_VERSION = '1';
+const MAX_STORED_AGE_MS = 24 * 60 * 60_000;
+const MAX_UNUSED_AGE_MS = 10 * 60_000;
+
+export type LocationRole = 'origin' | 'mapCenter' | 'destination';
+export type CacheSlot = `${'weather' | 'alerts'}.${LocationRole}` | 'viewport' | 'route' | 'profile' | 'ownIncidents';
+
+const useSlotStore = createPersistedStore<{ queryHashes: Record<string, string> }>(
+  { name: 'cacheSlots', version: 1, schema: z.object({ queryHashes: z.record(z.string(), z.string()) }) },
+  () => ({ queryHashes: {} }),
+);
+
+function isInSlot(query: Query): boolean {
+  return Object.values(useSlotStore.getState().queryHashes).includes(query.queryHash);
+}
+
+function isEvictable(query: Query): boolean {
+  const isUnused = query.getObserversCount() === 0 && query.state.fetchStatus !== 'fetching';
+  return isUnused && !isInSlot(query) && Date.now() - query.state.dataUpdatedAt > MAX_UNUSED_AGE_MS;
+}
+
+/** Makes the query at `queryKey` the one that `slot` stores, as soon as `result` holds its answer. */
+export function useCacheSlot(slot: CacheSlot | null, queryKey: QueryKey, result: { dataUpdatedAt: number }): void {
+  const queryClient = useQueryClient();
+  const queryHash = hashKey(queryKey);
+  const { dataUpdatedAt } = result;
+
+  useEffect(() => {
+    const { queryHashes } = useSlotStore.getState();
+    if (slot !== null && dataUpdatedAt > 0 && queryHashes[slot] !== queryHash) {
+      useSlotStore.setState({ queryHashes: { ...queryHashes, [slot]: queryHash } });
+      queryClient.removeQueries({ predicate: isEvictable });
+    }
+  }, [queryClient, slot, queryHash, dataUpdatedAt]);
+}
+
+/** Returns the query that `slot` stores, as a fallback while the query for the current location has no answer. */
+export function useSlotQuery<Data>(slot: CacheSlot): Query<Data> | undefined {
+  const queryHash = useSlotStore((state) => state.queryHashes[slot]);
+  return useQueryClient().getQueryCache().get<Data>(queryHash);
+}
+
+/** Removes every cached answer from memory and from the device. Mounted queries fetch again. */
+export async function clearCachedData(queryClient: QueryClient): Promise<void> {
+  useSlotStore.setState({ queryHashes: {} });
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  void queryClient.resetQueries();
+  await AsyncStorage.removeItem(STORAGE_KEY);
+}
+
+/** Stores each answer without the error of a failed refresh, which holds the request and its bearer token. */
+function serializeCache(cache: PersistedClient): string {
+  const queries = cache.clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureCount: 0, fetchFailureReason: null },
+  }));
+  return JSON.stringify({ ...cache, clientState: { queries, mutations: [] } });
+}
+
+/** Restores the slots' answers into `queryClient`, and stores each later change until unsubscribed. */
+export async function persistQueryCache(queryClient: QueryClient): Promise<Unsubscribe> {
+  const options = {
+    queryClient,
+    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: STORAGE_KEY, serialize: serializeCache }),
+    buster: FORMAT_VERSION,
+    maxAge: MAX_STORED_AGE_MS,
+    dehydrateOptions: { shouldDehydrateQuery: (query: Query) => isInSlot(query) && query.state.data !== undefined },
+  };
+
+  // The library deletes an unreadable cache before it rejects, and the app then starts with an empty one.
+  await persistQueryClientRestore(options).catch(() => undefined);
+
+  const unsubscribeFromCache = persistQueryClientSubscribe(options);
+  const unsubscribeFromSlots = useSlotStore.subscribe(() => void persistQueryClientSave(options));
+  return () => {
+    unsubscribeFromCache();
+    unsubscribeFromSlots();
+  };
+}
