@@ -24,7 +24,7 @@ pub struct TestApp {
     pub clock: Arc<FakeClock>,
     pub mailer: Arc<FakeMailer>,
     pub base_url: String,
-    client: Client,
+    pub client: Client,
     database: Arc<TemporaryDatabase>,
 }
 
