@@ -1,0 +1,1 @@
+//! Search over the bundled GeoNames towns.
