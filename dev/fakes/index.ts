@@ -1,11 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
-import type { LocationPermission, SecureStorage } from '@/lib/services';
+import type { LocationPermission } from '@/lib/services';
+import { SESSION_STORAGE_KEY, type DeviceSession } from '@/lib/stores/session';
 
 import { FakeConnectivity } from './FakeConnectivity';
 import { FakeCrashReporter } from './FakeCrashReporter';
 import { FakeLocation, type FakePosition } from './FakeLocation';
 import { FakePushGateway } from './FakePushGateway';
+import { FakeSecureStorage } from './FakeSecureStorage';
 import { FakeSpeech } from './FakeSpeech';
 import { CHICAGO } from './positions';
 
@@ -14,12 +14,13 @@ export interface FakeDeviceOptions {
   position?: FakePosition | null;
   permission?: LocationPermission;
   isOnline?: boolean;
+  session?: DeviceSession;
 }
 
 export interface FakeServices {
   location: FakeLocation;
   connectivity: FakeConnectivity;
-  secureStorage: SecureStorage;
+  secureStorage: FakeSecureStorage;
   pushGateway: FakePushGateway;
   crashReporter: FakeCrashReporter;
   speech: FakeSpeech;
@@ -30,15 +31,16 @@ export function createFakeServices({
   position = CHICAGO,
   permission = 'granted',
   isOnline = true,
+  session,
 }: FakeDeviceOptions): FakeServices {
+  const secureStorage = new FakeSecureStorage();
+  if (session) {
+    secureStorage.items.set(SESSION_STORAGE_KEY, JSON.stringify(session));
+  }
   return {
     location: new FakeLocation(position, permission),
     connectivity: new FakeConnectivity(isOnline),
-    secureStorage: {
-      getItem: (key) => AsyncStorage.getItem(`secure.${key}`),
-      setItem: (key, value) => AsyncStorage.setItem(`secure.${key}`, value),
-      removeItem: (key) => AsyncStorage.removeItem(`secure.${key}`),
-    },
+    secureStorage,
     pushGateway: new FakePushGateway(),
     crashReporter: new FakeCrashReporter(),
     speech: new FakeSpeech(),

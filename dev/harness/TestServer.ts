@@ -1,0 +1,74 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+import { setDisplayName, startSignIn, verifyCode } from '@/lib/api/generated';
+import { createClient } from '@/lib/api/generated/client';
+
+import { ApiProxy } from './ApiProxy';
+import { TestUser } from './TestUser';
+
+const TARGET_DIRECTORY = process.env.CARGO_TARGET_DIR ?? path.join(__dirname, '../../server/target');
+const EXECUTABLE_PATH = path.resolve(TARGET_DIRECTORY, 'debug/ambermile-dev');
+
+export type SampleKind = 'incidents' | 'weather' | 'alerts' | 'radar';
+
+/** A development server with a database of its own. The app reaches it through `proxy`; test code uses `client`. */
+export class TestServer {
+  readonly proxy = new ApiProxy();
+  readonly client = createClient();
+  private child: ChildProcess | undefined;
+
+  async start(omittedSamples: SampleKind[]): Promise<void> {
+    const omitArguments = omittedSamples.flatMap((kind) => ['--omit-samples', kind]);
+    const child = spawn(EXECUTABLE_PATH, ['--temporary-database', '--listen-address', '127.0.0.1:0', ...omitArguments]);
+    this.child = child;
+
+    const port = await new Promise<number>((resolve, reject) => {
+      let errorOutput = '';
+      child.stderr.on('data', (chunk) => (errorOutput += chunk));
+      child.on('error', (error) => reject(new Error(`${error.message}; run "npm run build:dev-server"`)));
+      child.on('close', (exitCode) => reject(new Error(`ambermile-dev exited with code ${exitCode}: ${errorOutput}`)));
+      createInterface(child.stdout).on('line', (line) => {
+        const match = /^listening on http:\/\/127\.0\.0\.1:(\d+)/.exec(line);
+        if (match) {
+          resolve(Number(match[1]));
+        }
+      });
+    });
+    this.client.setConfig({ baseURL: `http://127.0.0.1:${port}`, headers: { Connection: 'close' }, proxy: false });
+    await this.proxy.start(port);
+  }
+
+  /** Resolves once the server has dropped its database and exited. */
+  async stop(): Promise<void> {
+    this.proxy.stop();
+    if (this.child?.kill('SIGTERM')) {
+      await once(this.child, 'exit');
+    }
+  }
+
+  /** Calls one of the server's `/dev/*` routes, such as `POST /dev/clock`. */
+  async callDevRoute(method: 'POST' | 'PUT' | 'DELETE', url: string, body?: unknown): Promise<void> {
+    await this.client.request({ method, url, body, throwOnError: true });
+  }
+
+  /** Returns the code in the latest sign-in e-mail to `email`. */
+  async readSignInCode(email: string): Promise<string> {
+    const options = { url: '/dev/mail', query: { to: email }, throwOnError: true } as const;
+    const { data } = await this.client.get<{ 200: { code: string } }, unknown, true>(options);
+    return data.code;
+  }
+
+  /** Signs a new user up through the API. */
+  async createUser(displayName = `Driver ${randomUUID().slice(0, 8)}`): Promise<TestUser> {
+    const options = { client: this.client, throwOnError: true } as const;
+    const email = `${randomUUID()}@example.com`;
+    await startSignIn({ ...options, body: { email } });
+    const { data } = await verifyCode({ ...options, body: { email, code: await this.readSignInCode(email) } });
+    await setDisplayName({ ...options, auth: data.token, body: { displayName } });
+    return new TestUser(this.client, email, { token: data.token, userId: data.profile.id, displayName });
+  }
+}

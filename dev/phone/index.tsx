@@ -1,0 +1,23 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+import { createNativeMap } from '@/components/map/native/createNativeMap';
+import { readApiUrl } from '@/lib/api/apiUrl';
+import type { Services } from '@/lib/services';
+import { createDeviceServices } from '@/lib/services/native';
+import { Root } from '@/Root';
+
+import { FakePushGateway } from '../fakes/FakePushGateway';
+
+const apiUrl = readApiUrl();
+
+const services: Services = {
+  ...createDeviceServices(apiUrl),
+  apiUrl,
+  // The default provider is Google on Android, and Apple, which needs no key, on iOS.
+  MapView: createNativeMap(Constants.expoConfig?.extra?.hasIosMapsKey ? 'google' : undefined),
+  pushGateway: new FakePushGateway(),
+  crashReporter: { captureError: (error) => console.error(error) },
+};
+
+registerRootComponent(() => <Root services={services} />);

@@ -1,0 +1,23 @@
+import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+
+import { readApiUrl } from '@/lib/api/apiUrl';
+import type { Services } from '@/lib/services';
+import { Root } from '@/Root';
+
+import { createFakeServices } from '../fakes';
+import { PreviewMap } from './map/PreviewMap';
+import './preview.css';
+
+// In a browser, social sign-in ends in a pop-up window, which has to pass its result back.
+maybeCompleteAuthSession();
+
+window.fakeServices = createFakeServices(window.previewOptions ?? {});
+
+const services: Services = {
+  ...window.fakeServices,
+  apiUrl: window.previewOptions?.apiUrl ?? readApiUrl(),
+  MapView: PreviewMap,
+};
+
+registerRootComponent(() => <Root services={services} />);

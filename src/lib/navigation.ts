@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+
+import { useSessionStore } from '@/lib/stores/session';
+
+/** Closes any modal and shows the Map tab. */
+export function returnToMap(): void {
+  if (router.canDismiss()) {
+    router.dismissAll();
+  }
+  router.navigate('/');
+}
+
+/** Goes back, or to the Map when a link opened the screen directly. */
+export function closeScreen(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace('/');
+  }
+}
+
+/** Opens Sign-in, which returns to the current screen once the user has a session and a display name. */
+export function openSignIn(): void {
+  router.navigate('/auth/sign-in');
+}
+
+/** Opens Report, by way of Sign-in if the user lacks a session or a display name. */
+export function openReport(): void {
+  const hasDisplayName = Boolean(useSessionStore.getState().session?.displayName);
+  router.navigate(hasDisplayName ? '/report' : '/auth/sign-in?next=report');
+}

@@ -1,0 +1,3 @@
+export { CHICAGO, LONDON } from '../../dev/fakes/positions';
+export { renderApp } from './renderApp';
+export { server, setUpServer } from './server';

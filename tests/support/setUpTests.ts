@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { AppState, UIManager } from 'react-native';
+
+import { resetStores } from './trackedZustand';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// axios would otherwise send loopback requests to the proxy that the environment names.
+process.env.no_proxy = '127.0.0.1';
+
+AppState.currentState = 'active';
+UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap';
+
+// Answers from the real server arrive at any time, so React cannot expect every update to happen inside act().
+const logError = console.error;
+console.error = (message, ...parameters) => {
+  if (!String(message).includes('not wrapped in act(')) {
+    logError(message, ...parameters);
+  }
+};
+
+beforeEach(async () => {
+  resetStores();
+  await AsyncStorage.clear();
+});
