@@ -1,13 +1,15 @@
 use chrono::{DateTime, Utc};
-use serde::Serialize;
+use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-#[derive(Serialize, ToSchema)]
+use super::FeedErrorCode;
+
+#[derive(Debug, Serialize, Deserialize, ToSchema)]
 pub struct Health {
     pub feeds: Vec<FeedHealth>,
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum FeedState {
     Pending,
@@ -16,11 +18,12 @@ pub enum FeedState {
     Failed,
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Debug, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct FeedHealth {
     pub id: String,
     pub state: FeedState,
+    /// The time of the last good download.
     #[schema(required)]
     pub updated_at: Option<DateTime<Utc>>,
     #[schema(required)]
@@ -28,5 +31,5 @@ pub struct FeedHealth {
     #[schema(required)]
     pub skipped_count: Option<i32>,
     #[schema(required)]
-    pub error_code: Option<String>,
+    pub error_code: Option<FeedErrorCode>,
 }
