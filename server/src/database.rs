@@ -11,6 +11,8 @@ use sqlx::{ConnectOptions, Connection, PgConnection};
 
 /// How long a request waits for a connection before it is answered with 503.
 pub const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
+/// By default the pool pings before every use, which adds a round trip to each query of a busy server.
+const MAX_IDLE_TIME_WITHOUT_PING: Duration = Duration::from_secs(1);
 const MIGRATION_LOCK_KEY: i64 = i64::from_be_bytes(*b"ambermil");
 
 /// Opens one connection outside the pool. Unlike the pool, it reports why PostgreSQL is unreachable.
@@ -27,8 +29,19 @@ pub async fn open_connection(options: &PgConnectOptions) -> anyhow::Result<PgCon
 pub async fn open_pool(options: PgConnectOptions, pool_size: u32) -> anyhow::Result<DatabaseConnection> {
     let options = options.disable_statement_logging();
     open_connection(&options).await?.close().await?;
-    let pool =
-        PgPoolOptions::new().max_connections(pool_size).acquire_timeout(ACQUIRE_TIMEOUT).connect_lazy_with(options);
+    let pool = PgPoolOptions::new()
+        .max_connections(pool_size)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > MAX_IDLE_TIME_WITHOUT_PING {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
+        .connect_lazy_with(options);
     Ok(SqlxPostgresConnector::from_sqlx_postgres_pool(pool))
 }
 

@@ -19,6 +19,7 @@ pub mod notifications;
 pub mod profile;
 pub mod radar;
 pub mod rate_limit;
+pub mod readiness;
 pub mod route;
 pub mod router;
 pub mod serve;

@@ -6,7 +6,7 @@ use ambermile_server::auth::SmtpMailer;
 use ambermile_server::clock::SystemClock;
 use ambermile_server::config::{AppConfig, DeploymentConfig, Environment};
 use ambermile_server::state::{AppState, Dependencies};
-use ambermile_server::{database, feeds, geocode, router, serve, telemetry};
+use ambermile_server::{database, feeds, geocode, jobs, router, serve, telemetry};
 use clap::{Parser, Subcommand};
 
 #[global_allocator]
@@ -70,8 +70,12 @@ async fn run_server() -> anyhow::Result<()> {
         feeds: deployment.feeds_file.as_deref().map(feeds::read_feeds_file).transpose()?.unwrap_or_default(),
         database: database::open_pool(deployment.database, deployment.database_pool_size.get()).await?,
     };
+    if let Some(metrics_address) = deployment.metrics_address {
+        telemetry::start_metrics_server(metrics_address).await?;
+    }
     database::run_migrations(&dependencies.database).await?;
     let state = AppState::start(config, dependencies).await?;
+    jobs::start_workers(&state).await?;
     tokio::task::spawn_blocking(geocode::preload_gazetteer).await?;
 
     serve::cancel_on_signal(state.shutdown.clone())?;

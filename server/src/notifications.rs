@@ -4,13 +4,15 @@ use std::time::Duration;
 
 use anyhow::Context;
 use async_trait::async_trait;
+use futures::FutureExt;
 use sea_orm::{ConnectionTrait, DbBackend, DbErr, Statement};
-use sqlx::postgres::{PgListener, PgPoolOptions};
+use sqlx::postgres::{PgListener, PgNotification, PgPoolOptions};
 use tokio::time::{sleep, timeout};
 
 use crate::database::ACQUIRE_TIMEOUT;
 use crate::state::SharedState;
 
+const MAX_BATCH_SIZE: usize = 1000;
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
 /// A connection that is idle for this long is probed, because a dropped network route raises no error.
 const IDLE_PROBE_INTERVAL: Duration = Duration::from_secs(20);
@@ -88,9 +90,16 @@ async fn apply_next_batch(
         timeout(ACQUIRE_TIMEOUT, sqlx::query("SELECT 1").execute(listener)).await.context("idle probe timed out")??;
         return Ok(());
     };
-    let mut payloads = vec![received?.context("connection lost")?.payload().to_owned()];
-    while let Some(notification) = listener.next_buffered() {
-        payloads.push(notification.payload().to_owned());
+    let mut payloads = vec![read_payload(received?)?];
+    while payloads.len() < MAX_BATCH_SIZE
+        && let Some(received) = listener.try_recv().now_or_never()
+    {
+        payloads.push(read_payload(received?)?);
     }
     subscriber.apply_payloads(state, payloads).await
+}
+
+/// `PgListener::try_recv` yields `None` when the connection is lost.
+fn read_payload(notification: Option<PgNotification>) -> anyhow::Result<String> {
+    Ok(notification.context("connection lost")?.payload().to_owned())
 }

@@ -17,7 +17,9 @@ use crate::error::{ApiError, ErrorCode};
 use crate::extract::MAX_BODY_BYTES;
 use crate::live::schema::{LiveClientMessage, LiveServerMessage};
 use crate::state::SharedState;
-use crate::{alerts, auth, feeds, geocode, incidents, live, profile, radar, rate_limit, route, telemetry, weather};
+use crate::{
+    alerts, auth, feeds, geocode, incidents, live, profile, radar, rate_limit, readiness, route, telemetry, weather,
+};
 
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 
@@ -38,6 +40,7 @@ fn build_api_routes() -> OpenApiRouter<SharedState> {
         .merge(live::build_routes())
         .merge(profile::build_routes())
         .merge(radar::build_routes())
+        .merge(readiness::build_routes())
         .merge(route::build_routes())
         .merge(weather::build_routes())
 }

@@ -14,7 +14,7 @@ use crate::incidents::IncidentIndex;
 use crate::live::LiveHub;
 use crate::radar::RadarStore;
 use crate::weather::WeatherStore;
-use crate::{feeds, incidents, jobs, live};
+use crate::{feeds, incidents, live};
 
 /// What differs between production, development and tests.
 pub struct Dependencies {
@@ -47,7 +47,7 @@ pub struct AppState {
 }
 
 impl AppState {
-    /// Loads the in-memory data and starts the background tasks. The database must be migrated.
+    /// Loads the in-memory data and keeps it current. The database must be migrated.
     pub async fn start(config: AppConfig, dependencies: Dependencies) -> anyhow::Result<SharedState> {
         let state = Arc::new(Self {
             database: dependencies.database,
@@ -68,7 +68,6 @@ impl AppState {
         incidents::start_index_sync(&state).await?;
         live::start_dispatcher(&state);
         feeds::start_feed_sync(&state).await?;
-        jobs::start_workers(&state).await?;
         Ok(state)
     }
 

@@ -1,6 +1,6 @@
 use ambermile_server::config::{AppConfig, Environment};
 
-const SESSION_SECRET: &str = "development-only-session-secret-0123456789";
+pub const SESSION_SECRET: &str = "development-only-session-secret-0123456789";
 
 /// Returns the production defaults, with a fixed secret so that sessions survive a restart.
 pub fn create_app_config(public_url: &str) -> anyhow::Result<AppConfig> {

@@ -15,7 +15,7 @@ use ambermile_dev::routes::{DevState, build_dev_router};
 use ambermile_dev::samples::{SampleKind, Samples};
 use ambermile_server::config::Environment;
 use ambermile_server::state::{AppState, Dependencies};
-use ambermile_server::{database, feeds, geocode, router, serve, telemetry};
+use ambermile_server::{database, feeds, geocode, jobs, router, serve, telemetry};
 use axum::http::HeaderValue;
 use chrono::{DateTime, Utc};
 use clap::{Parser, ValueEnum};
@@ -95,6 +95,7 @@ async fn run_server(arguments: Arguments, database_options: &PgConnectOptions) -
         feeds: arguments.feeds.as_deref().map(feeds::read_feeds_file).transpose()?.unwrap_or_default(),
     };
     let app = AppState::start(config, dependencies).await?;
+    jobs::start_workers(&app).await?;
     serve::cancel_on_signal(app.shutdown.clone())?;
 
     let samples =

@@ -21,7 +21,12 @@ pub fn build_routes() -> OpenApiRouter<SharedState> {
 pub struct IncidentIndex {}
 
 /// Records the time of a provider feed's last good download; `None` before its first.
-pub fn set_feed_updated_at(_state: &crate::state::AppState, _feed_id: &str, _updated_at: Option<chrono::DateTime<chrono::Utc>>) {}
+pub fn set_feed_updated_at(
+    _state: &crate::state::AppState,
+    _feed_id: &str,
+    _updated_at: Option<chrono::DateTime<chrono::Utc>>,
+) {
+}
 
 /// Loads the index and keeps it current.
 pub async fn start_index_sync(_state: &SharedState) -> anyhow::Result<()> {

@@ -8,6 +8,7 @@ mod geocode;
 mod incidents;
 mod live;
 mod openapi;
+mod process;
 mod profile;
 mod radar;
 mod route;

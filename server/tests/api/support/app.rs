@@ -9,11 +9,11 @@ use ambermile_server::state::{AppState, Dependencies, SharedState};
 use ambermile_server::{database, feeds, router, serve};
 use object_store::ObjectStore;
 use object_store::memory::InMemory;
-use reqwest::{Client, Method, RequestBuilder, redirect};
+use reqwest::{Client, Method, RequestBuilder};
 use serde_json::Value;
 use tokio::net::TcpListener;
 
-use super::{TestResponse, send_request};
+use super::{TestResponse, create_client, send_request};
 
 const POOL_SIZE: u32 = 5;
 const DEFAULT_START_TIME: &str = "2027-01-08T12:00:00Z";
@@ -25,7 +25,7 @@ pub struct TestApp {
     pub mailer: Arc<FakeMailer>,
     pub base_url: String,
     pub client: Client,
-    database: Arc<TemporaryDatabase>,
+    pub database: Arc<TemporaryDatabase>,
 }
 
 pub struct TestAppBuilder {
@@ -72,8 +72,7 @@ impl TestAppBuilder {
         let state = AppState::start(config, dependencies).await.unwrap();
         tokio::spawn(serve::serve_until_shutdown(listener, router::build_router(&state), state.clone()));
 
-        let client =
-            Client::builder().no_proxy().tls_certs_only([]).redirect(redirect::Policy::none()).build().unwrap();
+        let client = create_client();
         TestApp { state, clock: self.clock, mailer: self.mailer, base_url, client, database: temporary_database }
     }
 }

@@ -2,6 +2,8 @@ mod app;
 pub mod feed_server;
 pub mod grib;
 pub mod incident;
+pub mod process;
+pub mod proxy;
 mod response;
 pub mod user;
 
@@ -9,7 +11,7 @@ use std::path::PathBuf;
 use std::time::Duration;
 
 pub use app::{TestApp, TestAppBuilder};
-pub use response::{TestResponse, send_request};
+pub use response::{TestResponse, create_client, send_request};
 
 const WAIT_TIMEOUT: Duration = Duration::from_secs(90);
 const POLL_INTERVAL: Duration = Duration::from_millis(25);

@@ -1,6 +1,6 @@
 use bytes::Bytes;
 use reqwest::header::HeaderMap;
-use reqwest::{RequestBuilder, StatusCode};
+use reqwest::{Client, RequestBuilder, StatusCode, redirect};
 use serde::de::DeserializeOwned;
 use serde_json::Value;
 
@@ -9,6 +9,11 @@ pub struct TestResponse {
     pub status: StatusCode,
     pub headers: HeaderMap,
     pub body: Bytes,
+}
+
+/// Creates a client for loopback HTTP that follows no redirects and loads no certificates.
+pub fn create_client() -> Client {
+    Client::builder().no_proxy().tls_certs_only([]).redirect(redirect::Policy::none()).build().unwrap()
 }
 
 pub async fn send_request(request: RequestBuilder) -> TestResponse {
