@@ -1,12 +1,36 @@
 //! Sign-in by e-mail code or OpenID Connect, and sessions.
 
+mod email;
 mod handlers;
+mod lock;
+mod login_code;
+mod mailer;
+mod oidc;
 pub mod schema;
+mod session;
+mod signing;
 
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
+pub use self::mailer::{Mailer, SmtpMailer};
+use self::oidc::Issuer;
+pub use self::session::{AuthenticatedUser, authenticate_token, create_session, is_session_active};
+use self::signing::Signer;
+use crate::config::AppConfig;
 use crate::state::SharedState;
+
+pub struct AuthState {
+    signer: Signer,
+    issuer: Option<Issuer>,
+}
+
+impl AuthState {
+    pub fn new(config: &AppConfig) -> anyhow::Result<Self> {
+        let issuer = config.oidc.clone().map(|oidc| Issuer::new(oidc, &config.public_url)).transpose()?;
+        Ok(Self { signer: Signer::new(&config.session_secret)?, issuer })
+    }
+}
 
 pub fn build_routes() -> OpenApiRouter<SharedState> {
     OpenApiRouter::new()
@@ -19,35 +43,10 @@ pub fn build_routes() -> OpenApiRouter<SharedState> {
         .routes(routes!(handlers::delete_session))
 }
 
-#[async_trait::async_trait]
-pub trait Mailer: Send + Sync {
-    async fn send_login_code(&self, recipient: &lettre::Address, code: &str) -> anyhow::Result<()>;
-}
-
-pub struct SmtpMailer {}
-
-impl SmtpMailer {
-    pub fn new(_smtp_url: &url::Url, _sender: lettre::message::Mailbox) -> anyhow::Result<Self> {
-        Ok(Self {})
-    }
-}
-
-#[async_trait::async_trait]
-impl Mailer for SmtpMailer {
-    async fn send_login_code(&self, _recipient: &lettre::Address, _code: &str) -> anyhow::Result<()> {
-        todo!()
-    }
-}
-
-pub struct AuthState {}
-
-impl AuthState {
-    pub fn new(_config: &crate::config::AppConfig) -> anyhow::Result<Self> {
-        Ok(Self {})
-    }
-}
-
-/// Deletes expired codes and sessions.
-pub async fn delete_expired_credentials(_state: &SharedState) -> anyhow::Result<()> {
+/// Deletes the codes and sessions that no rule reads any more.
+pub async fn delete_expired_credentials(state: &SharedState) -> anyhow::Result<()> {
+    login_code::delete_old_codes(state).await?;
+    oidc::delete_expired_grants(state).await?;
+    session::delete_expired_sessions(state).await?;
     Ok(())
 }
