@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import type { IncidentSummary } from '@/lib/api/generated';
+import { selectIncident } from '@/lib/stores/mapPanel';
 import { useSessionStore } from '@/lib/stores/session';
 
 /** Closes any modal and shows the Map tab. */
@@ -8,6 +10,12 @@ export function returnToMap(): void {
     router.dismissAll();
   }
   router.navigate('/');
+}
+
+/** Opens Incident Detail over the Map, from any screen. */
+export function openIncident(incident: IncidentSummary): void {
+  selectIncident(incident);
+  returnToMap();
 }
 
 /** Goes back, or to the Map when a link opened the screen directly. */

@@ -1,10 +1,12 @@
 import { AxiosError, isAxiosError } from 'axios';
+import * as z from 'zod';
 
-import type { ErrorCode } from './generated';
-import { zApiError } from './generated/zod.gen';
+import { zApiError, zErrorCode } from './generated/zod.gen';
 
 /** The server's error codes, and the failures that happen before a valid answer arrives. */
-export type FailureCode = ErrorCode | 'network_error' | 'timeout' | 'invalid_response';
+export const failureCodeSchema = z.enum([...zErrorCode.options, 'network_error', 'timeout', 'invalid_response']);
+
+export type FailureCode = z.infer<typeof failureCodeSchema>;
 
 export interface ApiFailure {
   code: FailureCode;

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type * as z from 'zod';
-import { create, type StateCreator, type StoreApi, type UseBoundStore } from 'zustand';
+import { create, type Mutate, type StateCreator, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 interface PersistedStoreOptions<State> {
@@ -13,20 +13,22 @@ interface PersistedStoreOptions<State> {
   migrate?: (storedState: unknown, storedVersion: number) => Partial<State>;
 }
 
+type Middleware = [['zustand/persist', unknown]];
+
 const restoreCallbacks: (() => Promise<void> | void)[] = [];
 
-/** Creates a zustand store whose `schema` fields survive a restart. Call it at module level. */
+/** Creates a zustand store whose `schema` fields survive a restart. Call it at module level in this directory. */
 export function createPersistedStore<State extends object>(
   { name, version, schema, migrate }: PersistedStoreOptions<NoInfer<State>>,
-  createState: StateCreator<State, [['zustand/persist', unknown]]>,
-): UseBoundStore<StoreApi<State>> {
+  createState: StateCreator<State, Middleware>,
+): UseBoundStore<Mutate<StoreApi<State>, Middleware>> {
   const store = create<State>()(
     persist(createState, {
       name: `ambermile.${name}`,
       version,
       migrate,
       storage: createJSONStorage(() => AsyncStorage),
-      partialize: (state) => schema.parse(state),
+      partialize: (state): unknown => schema.parse(state),
       merge: (storedState, currentState) => ({ ...currentState, ...schema.safeParse(storedState).data }),
     }),
   );

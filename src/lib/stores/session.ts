@@ -11,18 +11,26 @@ export type DeviceSession = z.infer<typeof sessionSchema>;
 
 interface SessionState {
   session: DeviceSession | null;
-  /** True from the server's rejection of the token until the next sign-in. */
-  isExpired: boolean;
+  /** The user whose token the server rejected, until the next sign-in. */
+  expiredUserId: string | null;
 }
 
-export const useSessionStore = create<SessionState>()(() => ({ session: null, isExpired: false }));
+export const useSessionStore = create<SessionState>()(() => ({ session: null, expiredUserId: null }));
 
 export function setSession(session: DeviceSession | null): void {
-  useSessionStore.setState({ session, isExpired: false });
+  useSessionStore.setState({ session, expiredUserId: null });
 }
 
 export function expireSession(): void {
-  useSessionStore.setState({ session: null, isExpired: true });
+  useSessionStore.setState(({ session }) => ({ session: null, expiredUserId: session?.userId ?? null }));
+}
+
+export function useSession(): DeviceSession | null {
+  return useSessionStore((state) => state.session);
+}
+
+export function useIsSessionExpired(): boolean {
+  return useSessionStore((state) => state.expiredUserId !== null);
 }
 
 /** Whether the user can report and vote, which needs a session and a display name. */
