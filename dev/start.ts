@@ -40,9 +40,12 @@ function findLanAddress(): string {
 }
 
 /** Resolves to true once the server listens, and to false if it exits first. */
-function startServer(port: number, publicUrl: string): Promise<boolean> {
+function startServer(port: number, publicUrl: string, redirectUris: string[]): Promise<boolean> {
   const serverArguments = ['--listen-address', `0.0.0.0:${port}`, '--public-url', publicUrl, ...process.argv.slice(2)];
-  const server = startChild('cargo', [...CARGO_ARGUMENTS, ...serverArguments], { stdio: ['ignore', 'pipe', 'inherit'] });
+  const server = startChild('cargo', [...CARGO_ARGUMENTS, ...serverArguments], {
+    env: { ...process.env, OIDC_ALLOWED_REDIRECT_URIS: redirectUris.join(',') },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   // The server's only line on standard output announces its address.
   const output = createInterface(server.stdout!);
   return Promise.race([once(output, 'line').then(() => true), once(output, 'close').then(() => false)]);
@@ -58,8 +61,11 @@ async function startDevelopment(): Promise<void> {
   const previewPort = await findFreePort(8082);
   const localApiUrl = `http://127.0.0.1:${serverPort}`;
   const lanApiUrl = `http://${lanAddress}:${serverPort}`;
+  const phoneUrl = `exp://${lanAddress}:${phonePort}`;
+  const previewUrl = `http://localhost:${previewPort}`;
+  const redirectUris = [`${phoneUrl}/--/auth/callback`, `${previewUrl}/auth/callback`];
 
-  if (!(await startServer(serverPort, lanApiUrl))) return;
+  if (!(await startServer(serverPort, lanApiUrl, redirectUris))) return;
   startChild('expo', ['start', 'dev/preview', '--port', String(previewPort)], {
     env: { ...process.env, EXPO_PUBLIC_API_URL: localApiUrl },
     stdio: ['ignore', 'ignore', 'inherit'],
@@ -71,8 +77,8 @@ async function startDevelopment(): Promise<void> {
 
   console.log(`
   Server      ${localApiUrl} (from a phone: ${lanApiUrl})
-  Phone       exp://${lanAddress}:${phonePort}, or scan the QR code
-  Preview     http://localhost:${previewPort}
+  Phone       ${phoneUrl}, or scan the QR code
+  Preview     ${previewUrl}
   Test login  ${TEST_EMAIL}, or any other address; its code is printed here
 
   Ctrl-C stops everything.
