@@ -9,7 +9,17 @@ import { Root } from '@/Root';
 
 import { FakePushGateway } from '../fakes/FakePushGateway';
 
-const apiUrl = readApiUrl();
+/** The development server runs beside Metro, and the phone has just loaded this bundle from Metro's host. */
+function resolveApiUrl(): string {
+  const url = new URL(readApiUrl());
+  const metroAddress = Constants.expoConfig?.hostUri;
+  if (metroAddress) {
+    url.hostname = new URL(`http://${metroAddress}`).hostname;
+  }
+  return url.origin;
+}
+
+const apiUrl = resolveApiUrl();
 
 const services: Services = {
   ...createDeviceServices(apiUrl),
