@@ -1,1 +1,1 @@
-
+mod display_name;

@@ -32,8 +32,14 @@ impl TestApp {
         let email = format!("{}@example.com", Uuid::new_v4().simple());
         let profile = find_or_create_profile(database, &email, self.state.clock.now()).await.unwrap();
         let token = create_session(&self.state, database, profile.id).await.unwrap();
-        let (client, _) = self.build_request(Method::GET, "/").build_split();
-        TestUser { id: profile.id, email, display_name: None, token, base_url: self.base_url.clone(), client }
+        TestUser {
+            id: profile.id,
+            email,
+            display_name: None,
+            token,
+            base_url: self.base_url.clone(),
+            client: self.client.clone(),
+        }
     }
 }
 
@@ -41,6 +47,10 @@ impl TestUser {
     /// Returns the same session, sending its requests to `app`.
     pub fn connect_to(&self, app: &TestApp) -> Self {
         Self { base_url: app.base_url.clone(), ..self.clone() }
+    }
+
+    pub fn with_token(&self, token: &str) -> Self {
+        Self { token: token.to_owned(), ..self.clone() }
     }
 
     pub fn build_request(&self, method: Method, path: &str) -> RequestBuilder {
