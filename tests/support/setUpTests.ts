@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { AppState, UIManager } from 'react-native';
 
+import { simulateNativeMap } from './map';
 import { resetStores } from './trackedZustand';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -21,6 +22,7 @@ console.error = (message, ...parameters) => {
 };
 
 beforeEach(async () => {
+  simulateNativeMap();
   resetStores();
   await AsyncStorage.clear();
 });

@@ -1,6 +1,14 @@
 /** Web Mercator arithmetic that converts between a camera and the area that it shows. */
 
-import { measureWidthDeg, toDegrees, toRadians, wrapBoundingBox, wrapDegrees, type BoundingBox } from '@/lib/geo';
+import {
+  EARTH_RADIUS_M,
+  measureWidthDeg,
+  toDegrees,
+  toRadians,
+  wrapBoundingBox,
+  wrapDegrees,
+  type BoundingBox,
+} from '@/lib/geo';
 import type { MapCamera, MapPadding, MapSize } from '@/lib/services/map';
 
 /** A camera, or a box to fit into the map's unpadded area. */
@@ -10,6 +18,7 @@ export const NO_PADDING: MapPadding = { top: 0, bottom: 0 };
 /** The zoom level that shows a town and the roads around it. */
 export const CITY_ZOOM = 12.5;
 export const STREET_ZOOM = 15;
+export const DEFAULT_MOVE_DURATION_MS = 450;
 
 const TILE_SIZE = 256;
 const MAX_MERCATOR_LAT = 85.05;
@@ -28,6 +37,10 @@ function unprojectLatitude(y: number): number {
 
 function getDegreesPerPoint(zoom: number): number {
   return 360 / (TILE_SIZE * 2 ** zoom);
+}
+
+export function getMetersPerPoint({ center, zoom }: MapCamera): number {
+  return toRadians(getDegreesPerPoint(zoom)) * EARTH_RADIUS_M * Math.cos(toRadians(center.lat));
 }
 
 /** Returns the zoom level at which `spanDeg` of longitude is `length` points long. */

@@ -25,14 +25,15 @@ export interface MapPadding {
   bottom: number;
 }
 
-export type ClusterSize = 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9 | 10 | 20 | 50 | 100;
+/** The counts that have a cluster image. From 10 up, the image reads "at least". */
+export const CLUSTER_SIZES = [2, 3, 4, 5, 6, 7, 8, 9, 10, 20, 50, 100] as const;
 
 /** The name of an image in `assets/markers`. */
 export type MarkerImageName =
   | `${IncidentSource}-${IncidentType}`
   | `${IncidentSource}-${IncidentType}-selected`
   | `pending-${ReportType}`
-  | `cluster-${ClusterSize}`
+  | `cluster-${(typeof CLUSTER_SIZES)[number]}`
   | `road-${RoadCondition | 'unknown'}`
   | 'destination';
 

@@ -1,0 +1,37 @@
+import type { Feature, Position } from 'geojson';
+
+import { TRAFFIC_COLORS } from '@/constants/mapStyle';
+import { measureDistanceM } from '@/lib/geo';
+
+export const HIGHWAY_CLASSES = ['motorway', 'trunk'];
+
+const CONGESTION_CENTERS = [
+  { lat: 41.8756, lng: -87.6455 },
+  { lat: 41.9135, lng: -87.6655 },
+  { lat: 41.9565, lng: -87.7335 },
+];
+const JAMMED_RADIUS_M = 1000;
+const SLOW_RADIUS_M = 2500;
+
+function getTrafficColor([lng, lat]: Position): string {
+  const distanceM = Math.min(...CONGESTION_CENTERS.map((center) => measureDistanceM(center, { lat, lng })));
+  if (distanceM < JAMMED_RADIUS_M) return TRAFFIC_COLORS.jammed;
+  return distanceM < SLOW_RADIUS_M ? TRAFFIC_COLORS.slow : TRAFFIC_COLORS.free;
+}
+
+function getHighwayLines({ geometry, properties }: Feature): Position[][] {
+  if (properties?.layer !== 'road' || !HIGHWAY_CLASSES.includes(properties.class)) return [];
+  if (geometry.type === 'MultiLineString') return geometry.coordinates;
+  return geometry.type === 'LineString' ? [geometry.coordinates] : [];
+}
+
+/** Stands in for the map provider's traffic tiles: one coloured line for each highway segment in `features`. */
+export function createSampleTraffic(features: Feature[]): Feature[] {
+  return features.flatMap(getHighwayLines).flatMap((line) =>
+    line.slice(1).map((end, index) => ({
+      type: 'Feature',
+      properties: { layer: 'traffic', color: getTrafficColor(end) },
+      geometry: { type: 'LineString', coordinates: [line[index], end] },
+    })),
+  );
+}
