@@ -70,13 +70,14 @@ pub enum FactorKind {
     Wind,
 }
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+/// Ordered from least to most serious.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum PrecipitationType {
     Rain,
-    FreezingRain,
-    IcePellets,
     Snow,
+    IcePellets,
+    FreezingRain,
 }
 
 #[derive(Debug, Serialize, ToSchema)]
