@@ -1,5 +1,6 @@
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
+use serde_json::value::RawValue;
 use utoipa::ToSchema;
 
 /// Ordered from most to least severe.
@@ -15,15 +16,16 @@ pub enum AlertSeverity {
 
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-pub struct AlertList {
+pub struct AlertList<'a> {
     /// False outside the US, where an empty `alerts` does not mean that there are none.
     pub is_covered: bool,
     /// Most severe first.
-    pub alerts: Vec<Alert>,
+    #[schema(value_type = Vec<Alert>)]
+    pub alerts: Vec<&'a RawValue>,
     #[schema(required)]
     pub updated_at: Option<DateTime<Utc>>,
     #[schema(required)]
-    pub attribution: Option<String>,
+    pub attribution: Option<&'a str>,
 }
 
 #[derive(Debug, Clone, Serialize, Deserialize, ToSchema)]
