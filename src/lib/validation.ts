@@ -59,3 +59,8 @@ export function validateEmail(email: string): string | undefined {
 export function parseSignInCode(text: string): string {
   return text.normalize('NFKC').replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
 }
+
+/** Builds Formik's `errors`, in which any key counts as an error, from each field's message. */
+export function collectErrors(messages: Record<string, string | undefined>): Record<string, string | undefined> {
+  return Object.fromEntries(Object.entries(messages).filter(([, message]) => message !== undefined));
+}

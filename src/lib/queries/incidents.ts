@@ -52,6 +52,8 @@ export function useIncident(id: string): UseQueryResult<api.Incident> {
     queryKey: getIncidentKey(id, useSession()?.userId),
     queryFn: async ({ signal }) => (await api.getIncident({ path: { id }, signal, throwOnError: true })).data,
     refetchInterval: REFETCH_INTERVAL_MS,
+    // Keeps an open form mounted while a change of session changes the key.
+    placeholderData: (previousIncident) => (previousIncident?.id === id ? previousIncident : undefined),
   });
 }
 

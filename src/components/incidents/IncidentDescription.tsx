@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card, Text } from '@/components/ui';
+import { colors, spacing } from '@/constants/theme';
+import { formatAge } from '@/lib/formatting';
+import type { IncidentDetail } from '@/lib/hooks/useIncidentDetail';
+import { useNow } from '@/lib/hooks/useNow';
+import { MAX_NOTE_LENGTH } from '@/lib/validation';
+
+/** The incident's text, with its author and age. */
+export function IncidentDescription({ incident }: { incident: IncidentDetail }): ReactElement {
+  const now = useNow();
+  const text = incident.description ?? incident.note;
+  const isCommunity = incident.source === 'community';
+  const author = isCommunity ? (incident.reporterName ?? 'a driver') : (incident.attribution ?? 'a road agency');
+
+  return (
+    <Card style={styles.card}>
+      {!!text && <Text variant={text.length > MAX_NOTE_LENGTH ? 'body' : 'paragraph'}>{text}</Text>}
+      <Text variant="secondary">
+        {isCommunity ? 'Spotted by ' : 'Reported by '}
+        <Text variant="secondary" weight="semiBold" color={colors.textPrimary}>
+          {author}
+        </Text>
+        {incident.isOwn && ' (you)'} · {formatAge(incident.createdAt, now)}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingVertical: spacing.md, borderLeftWidth: 3, borderColor: colors.accent },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, Card, Hint, ListGroup, ListRow, ScrollScreen, Text } from '@/components/ui';
+import { RoadIllustration } from '@/components/weather/RoadIllustration';
+import { colors, spacing } from '@/constants/theme';
+import { openSignIn } from '@/lib/navigation';
+import { useIsSessionExpired } from '@/lib/stores/session';
+
+export function SignedOutProfile(): ReactElement {
+  const isSessionExpired = useIsSessionExpired();
+  return (
+    <ScrollScreen>
+      <Card style={styles.illustration}>
+        <RoadIllustration dayPeriod="dusk" />
+        <Text variant="headline" role="heading" align="center" color={colors.white}>
+          {isSessionExpired ? 'Your session has ended' : 'Help the drivers behind you'}
+        </Text>
+        <Text align="center">
+          {isSessionExpired ? 'Sign in again to send any saved reports.' : 'Sign in to become a spotter.'}
+        </Text>
+      </Card>
+      <ListGroup>
+        <ListRow icon="map-marker-plus" title="Report what you see" subtitle="Accidents, potholes, ponding and more" />
+        <ListRow icon="thumb-up" title="Keep the map current" subtitle="Confirm or dismiss what others found" />
+        <ListRow icon="cloud-upload-outline" title="No signal needed" subtitle="Reports send when you're back online" />
+      </ListGroup>
+      <Button label="Sign in" onPress={openSignIn} />
+      <Hint icon="shield-lock-outline" message="The map and weather need no account." style={styles.hint} />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { justifyContent: 'flex-end', gap: spacing.xs, minHeight: 300, backgroundColor: colors.background },
+  hint: { justifyContent: 'center' },
+});

@@ -1,0 +1,47 @@
+import { openSettings } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Button, Card, Icon, Text } from '@/components/ui';
+import { colors, spacing } from '@/constants/theme';
+import { usePositionStore } from '@/lib/stores/position';
+
+interface MissingPositionProps {
+  isLocating: boolean;
+  onRetry: () => void;
+}
+
+/** Takes the position of `MarkerPicker` while there is no device position. */
+export function MissingPosition({ isLocating, onRetry }: MissingPositionProps): ReactElement {
+  const permission = usePositionStore((state) => state.permission);
+  const isGranted = permission === 'granted';
+
+  if (isLocating) {
+    return (
+      <Card style={styles.card}>
+        <ActivityIndicator color={colors.accent} />
+        <Text color={colors.textSecondary}>Finding your location…</Text>
+      </Card>
+    );
+  }
+  return (
+    <Card style={styles.card}>
+      <Icon name={isGranted ? 'crosshairs-question' : 'crosshairs-off'} size={28} color={colors.caution} />
+      <Text weight="semiBold" align="center">
+        {isGranted ? "Can't find your location" : 'Location is off'}
+      </Text>
+      <Text variant="secondary" align="center">
+        A report is pinned close to where you are.
+      </Text>
+      {permission === 'blocked' ? (
+        <Button size="small" variant="secondary" label="Open Settings" onPress={() => void openSettings()} />
+      ) : (
+        <Button size="small" variant="secondary" label={isGranted ? 'Try again' : 'Allow location'} onPress={onRetry} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm, minHeight: 188 },
+});

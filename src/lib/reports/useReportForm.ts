@@ -1,0 +1,116 @@
+import { router, useNavigation } from 'expo-router';
+import { useFormik, type FormikProps } from 'formik';
+import { useState } from 'react';
+
+import { describeFailure, formatRetryAdvice } from '@/lib/api/errorMessages';
+import type { ReportType } from '@/lib/api/generated';
+import { useLocateDevice } from '@/lib/hooks/useLocateDevice';
+import { returnToMap } from '@/lib/navigation';
+import { removeReport } from '@/lib/stores/reportQueue';
+import { useSessionStore } from '@/lib/stores/session';
+import { collectErrors, normalizeText, validateNote } from '@/lib/validation';
+
+import type { PendingReport } from './pendingReport';
+import { announceSendResult } from './reportMessages';
+import { checkMarker, type ReportMarker } from './rules';
+import { useSubmitReport } from './useSubmitReport';
+
+interface ReportValues {
+  type: ReportType | null;
+  note: string;
+}
+
+/** Why Submit left the user on the form. */
+export type SubmitError =
+  { kind: 'device_moved' } | { kind: 'duplicate'; existingId: string } | { kind: 'refused'; message: string };
+
+interface ReportForm {
+  formik: FormikProps<ReportValues>;
+  submitError: SubmitError | null;
+  clearSubmitError: () => void;
+}
+
+/** Returns null when the queue is going to send `report` with no decision from the user. */
+function findSubmitError({ status, lastFailure }: PendingReport): SubmitError | null {
+  if (lastFailure?.existingId) {
+    return { kind: 'duplicate', existingId: lastFailure.existingId };
+  }
+  if (lastFailure?.code === 'rate_limited') {
+    return {
+      kind: 'refused',
+      message: `You can post 10 reports an hour. ${formatRetryAdvice(lastFailure.retryAfterMs)}`,
+    };
+  }
+  return status === 'rejected' && lastFailure ? { kind: 'refused', message: describeFailure(lastFailure) } : null;
+}
+
+function leaveForm(): void {
+  if (useSessionStore.getState().session) {
+    returnToMap();
+  } else {
+    router.replace('/auth/sign-in');
+  }
+}
+
+/** The state of the Report screen's form, which posts a report at `marker`. */
+export function useReportForm(marker: ReportMarker | null): ReportForm {
+  const navigation = useNavigation();
+  const locateDevice = useLocateDevice();
+  const submitReport = useSubmitReport();
+  const [submitError, setSubmitError] = useState<SubmitError | null>(null);
+
+  async function submitValues({ type, note }: ReportValues): Promise<SubmitError | null> {
+    if (!type) {
+      return { kind: 'refused', message: 'Choose what you see first.' };
+    }
+    const position = await locateDevice();
+    if (!position || !marker) {
+      return { kind: 'refused', message: "Can't post without your current location. Try again in a moment." };
+    }
+    const markerStatus = checkMarker(marker, position);
+    if (markerStatus === 'needs_confirmation') {
+      return { kind: 'device_moved' };
+    }
+    if (markerStatus === 'too_far') {
+      return { kind: 'refused', message: 'Move the pin closer to you first.' };
+    }
+
+    const result = await submitReport({
+      type,
+      note: normalizeText(note) || undefined,
+      lat: marker.lat,
+      lng: marker.lng,
+      isMarkerMoved: marker.isMoved,
+      deviceLat: position.lat,
+      deviceLng: position.lng,
+    });
+
+    // If the user closed the screen during the request, a refused report stays in Profile with its reason.
+    const isFormOpen = navigation.isFocused();
+    if (isFormOpen && !result.isPosted) {
+      const error = findSubmitError(result.report);
+      if (error) {
+        removeReport(result.report.localId);
+        return error;
+      }
+    }
+    announceSendResult(result);
+    if (isFormOpen) leaveForm();
+    return null;
+  }
+
+  const formik = useFormik<ReportValues>({
+    initialValues: { type: null, note: '' },
+    validate: ({ note }) => collectErrors({ note: validateNote(note) }),
+    // Returning no promise keeps `isSubmitting` set while the screen closes, so a second tap cannot post again.
+    onSubmit: (values, { setSubmitting }) => {
+      setSubmitError(null);
+      void submitValues(values).then((error) => {
+        setSubmitError(error);
+        setSubmitting(error === null);
+      });
+    },
+  });
+
+  return { formik, submitError, clearSubmitError: () => setSubmitError(null) };
+}
