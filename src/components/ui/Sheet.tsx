@@ -3,22 +3,23 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '@/constants/theme';
 import { useHardwareBack } from '@/lib/hooks/useHardwareBack';
 
-import { SheetHandle } from './SheetHandle';
+import { SHEET_HANDLE_HEIGHT, SheetHandle } from './SheetHandle';
+
+const ESTIMATED_HEADER_HEIGHT = 58;
 
 interface SheetProps {
   children: ReactNode;
-  /** Heights to rest at, lowest first. Without them the sheet fits its content. */
-  snapPoints?: (number | string)[];
-  /** Adds the content's height to `snapPoints`. */
-  fitsContent?: boolean;
-  initialIndex?: number;
+  /** Stays above the scrolling content, and is all that shows when the user lowers the sheet. */
+  collapsibleHeader?: ReactElement;
+  /** The largest fraction of its parent's height that the sheet covers. */
+  maxHeightRatio?: number;
   /** Dims what is behind the sheet; a tap there closes it. */
   hasBackdrop?: boolean;
   /** Set when the sheet reaches the bottom of the display, with no tab bar under it. */
@@ -35,12 +36,11 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
 
-/** A draggable, scrolling sheet over its parent. It is open while it is mounted. */
+/** A draggable, scrolling sheet over its parent, as tall as its content. It is open while it is mounted. */
 export function Sheet({
   children,
-  snapPoints,
-  fitsContent = snapPoints === undefined,
-  initialIndex = 0,
+  collapsibleHeader,
+  maxHeightRatio = 1,
   hasBackdrop = false,
   hasBottomInset = false,
   onClose,
@@ -50,7 +50,11 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height);
-  const [snapIndex, setSnapIndex] = useState(initialIndex);
+  const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT);
+  const collapsedSnapPoints = useMemo(() => [SHEET_HANDLE_HEIGHT + headerHeight], [headerHeight]);
+  // The library adds the content's height as the last snap point.
+  const expandedIndex = collapsibleHeader ? 1 : 0;
+  const [snapIndex, setSnapIndex] = useState<number>(expandedIndex);
 
   const collapseSheet = (): void => sheetRef.current?.collapse();
   useHardwareBack(onBack ?? onClose ?? (snapIndex > 0 ? collapseSheet : undefined));
@@ -58,16 +62,19 @@ export function Sheet({
   const reportUnmount = useEffectEvent(() => onHeightChange?.(0));
   useEffect(() => () => reportUnmount(), []);
 
+  // A hidden screen is laid out at height 0, which both `onLayout` handlers ignore.
   return (
-    <View style={styles.container} onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}>
+    <View
+      style={styles.container}
+      onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height || containerHeight)}
+    >
       <BottomSheet
         ref={sheetRef}
         // The default merges the whole sheet into one element for VoiceOver.
         accessible={false}
-        index={initialIndex}
-        snapPoints={snapPoints}
-        enableDynamicSizing={fitsContent}
-        maxDynamicContentSize={containerHeight - insets.top - spacing.sm}
+        index={expandedIndex}
+        snapPoints={collapsibleHeader && collapsedSnapPoints}
+        maxDynamicContentSize={Math.min(containerHeight * maxHeightRatio, containerHeight - insets.top - spacing.sm)}
         enablePanDownToClose={onClose !== undefined}
         backdropComponent={hasBackdrop ? Backdrop : undefined}
         backgroundStyle={styles.background}
@@ -78,7 +85,19 @@ export function Sheet({
           onHeightChange?.(Math.max(0, containerHeight - position));
         }}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false}>
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          stickyHeaderIndices={collapsibleHeader && [0]}
+        >
+          {collapsibleHeader && (
+            <View
+              style={styles.header}
+              onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height || headerHeight)}
+            >
+              {collapsibleHeader}
+            </View>
+          )}
           <View style={[styles.content, { paddingBottom: spacing.lg + (hasBottomInset ? insets.bottom : 0) }]}>
             {children}
           </View>
@@ -97,5 +116,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
     boxShadow: `0 -1px 0 ${colors.border}`,
   },
+  header: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md, backgroundColor: colors.background },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
 });

@@ -25,7 +25,6 @@ export { ScrollScreen } from './ScrollScreen';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
-export { SHEET_HANDLE_HEIGHT } from './SheetHandle';
 export { SheetHeader } from './SheetHeader';
 export { StatusBadge } from './StatusBadge';
 export { SwitchRow } from './SwitchRow';

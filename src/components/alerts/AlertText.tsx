@@ -1,0 +1,46 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import { colors, spacing } from '@/constants/theme';
+import { parseAlertText, type TextBlock } from '@/lib/weather/alertText';
+
+function Block({ kind, text }: TextBlock): ReactElement {
+  if (kind === 'heading') {
+    return (
+      <Text role="heading" weight="semiBold" color={colors.accent} style={styles.heading}>
+        {text}
+      </Text>
+    );
+  }
+  return (
+    <View style={styles.paragraph}>
+      {kind === 'listItem' && (
+        <Text aria-hidden variant="paragraph" color={colors.accent}>
+          •
+        </Text>
+      )}
+      <Text selectable variant="paragraph" style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function AlertText({ description }: { description: string }): ReactElement {
+  const blocks = useMemo(() => parseAlertText(description), [description]);
+  return (
+    <View style={styles.blocks}>
+      {blocks.map((block, index) => (
+        <Block key={index} {...block} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  blocks: { gap: spacing.md, padding: spacing.xs },
+  heading: { marginBottom: -spacing.sm },
+  paragraph: { flexDirection: 'row', gap: spacing.sm },
+  text: { flex: 1 },
+});

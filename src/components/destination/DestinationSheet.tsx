@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { useDestinationStore } from '@/lib/stores/destination';
+
+import { DestinationPanel } from './DestinationPanel';
+import { RouteView } from './RouteView';
+
+interface DestinationSheetProps {
+  onHeightChange: (height: number) => void;
+}
+
+/** The Map screen's sheet while a destination is set. */
+export function DestinationSheet({ onHeightChange }: DestinationSheetProps): ReactElement | null {
+  const { destination, isRouteViewOpen } = useDestinationStore();
+  if (!destination) return null;
+  return isRouteViewOpen ? (
+    <RouteView destination={destination} onHeightChange={onHeightChange} />
+  ) : (
+    <DestinationPanel
+      // A new destination raises a collapsed panel.
+      key={`${destination.lat},${destination.lng}`}
+      destination={destination}
+      onHeightChange={onHeightChange}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CachedDataBanner } from '@/components/status/CachedDataBanner';
+import { LoadFailure } from '@/components/status/LoadFailure';
+import { IconButton, ListGroup, LoadingPlaceholder, LoadingRow, Sheet, SheetHeader } from '@/components/ui';
+import { radii, spacing } from '@/constants/theme';
+import { sampleGuideLine } from '@/lib/destination/guideLine';
+import { getBoundingBox, measureDistanceM } from '@/lib/geo';
+import { useRoleLocation } from '@/lib/hooks/useRoleLocation';
+import { useRouteSummary } from '@/lib/queries/route';
+import { setRouteViewOpen, type Destination } from '@/lib/stores/destination';
+import { useUnits } from '@/lib/stores/settings';
+import { moveCamera } from '@/lib/stores/viewport';
+import { formatDistance } from '@/lib/units';
+
+import { RouteIncidentList } from './RouteIncidentList';
+import { RouteStrip } from './RouteStrip';
+import { TripForecast } from './TripForecast';
+
+const MAX_HEIGHT_RATIO = 0.66;
+
+function closeRouteView(): void {
+  setRouteViewOpen(false);
+}
+
+interface RouteViewProps {
+  destination: Destination;
+  onHeightChange: (height: number) => void;
+}
+
+export function RouteView({ destination, onHeightChange }: RouteViewProps): ReactElement {
+  const origin = useRoleLocation('origin');
+  const route = useRouteSummary(origin.point, destination);
+  const distance = formatDistance(measureDistanceM(origin.point, destination), useUnits());
+  const { data, status } = route;
+
+  // Fitting again for each new position would undo the user's panning.
+  const fitGuideLine = useEffectEvent(() => {
+    moveCamera({ bbox: getBoundingBox(sampleGuideLine(origin.point, destination)) });
+  });
+  useEffect(() => fitGuideLine(), []);
+
+  return (
+    <Sheet
+      maxHeightRatio={MAX_HEIGHT_RATIO}
+      onBack={closeRouteView}
+      onHeightChange={onHeightChange}
+      collapsibleHeader={
+        <SheetHeader
+          leading={<IconButton icon="chevron-left" label="Back" onPress={closeRouteView} style={styles.backButton} />}
+          title={`To ${destination.name}`}
+          subtitle={`${distance} in a straight line, not your road`}
+        />
+      }
+    >
+      <CachedDataBanner source={route} />
+      {data && (
+        <>
+          <RouteStrip
+            route={data}
+            isCurrent={status === 'current'}
+            originLabel={origin.label}
+            destinationLabel={destination.name}
+          />
+          <TripForecast route={data} />
+          <RouteIncidentList route={data} isCurrent={status === 'current'} />
+        </>
+      )}
+      {!data && status === 'loading' && (
+        <>
+          <LoadingPlaceholder height={88} radius={radii.card} />
+          <LoadingPlaceholder height={148} radius={radii.card} />
+          <ListGroup>
+            <LoadingRow label="Loading route" />
+            <LoadingRow />
+          </ListGroup>
+        </>
+      )}
+      {!data && status !== 'loading' && (
+        <LoadFailure title="Route unavailable" status={status} onRetry={route.refresh} />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  backButton: { marginHorizontal: -10 },
+});

@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+
+import { getRoute, type RouteSummary } from '@/lib/api/generated';
+import { expireRoute } from '@/lib/destination/expiry';
+import { measureDistanceM, type Coordinate } from '@/lib/geo';
+import { useNow } from '@/lib/hooks/useNow';
+
+import { useRemoteData, type RemoteData, type Resource } from './remoteData';
+
+const MAX_FALLBACK_DISTANCE_M = 5000;
+
+interface RouteEndpoints {
+  origin: Coordinate;
+  destination: Coordinate;
+}
+
+/** Distances are measured from `origin`, which trails the device's position while it moves. */
+export interface Route extends RouteSummary, RouteEndpoints {}
+
+const ROUTE: Resource<RouteEndpoints, Route> = {
+  name: 'route',
+  refreshIntervalMs: 30_000,
+  async fetchData({ origin, destination }, signal) {
+    const query = {
+      originLat: origin.lat,
+      originLng: origin.lng,
+      destinationLat: destination.lat,
+      destinationLng: destination.lng,
+    };
+    const { data } = await getRoute({ query, signal, throwOnError: true });
+    return { ...data, origin, destination };
+  },
+  isSimilar: (stored, { origin, destination }) =>
+    measureDistanceM(stored.destination, destination) === 0 &&
+    measureDistanceM(stored.origin, origin) <= MAX_FALLBACK_DISTANCE_M,
+};
+
+export function useRouteSummary(origin: Coordinate, destination: Coordinate | null): RemoteData<Route> {
+  const endpoints = destination && { origin, destination: { lat: destination.lat, lng: destination.lng } };
+  const route = useRemoteData(ROUTE, endpoints, 'route');
+  const now = useNow();
+  const data = useMemo(() => route.data && expireRoute(route.data, route.ageMs, now), [route.data, route.ageMs, now]);
+  return { ...route, data };
+}
