@@ -1,10 +1,27 @@
 //! Community reports, votes and provider incidents.
+//!
+//! Writes run in PostgreSQL transactions. Reads come from `IncidentIndex`, which `sync` keeps current.
 
+pub mod account;
+mod activity;
+mod expiry;
 mod handlers;
+mod index;
 pub mod provider;
+pub mod reports;
+mod repository;
+mod responses;
+mod rules;
 pub mod schedule;
 pub mod schema;
+mod sync;
+pub mod votes;
 
+pub use activity::PROVIDER_STALE_AGE;
+pub use expiry::mark_expired_reports;
+pub use index::{ActiveIncident, IncidentChanges, IncidentEvent, IncidentIndex, IndexView};
+pub use provider::set_feed_updated_at;
+pub use sync::start_index_sync;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
@@ -15,25 +32,4 @@ pub fn build_routes() -> OpenApiRouter<SharedState> {
         .routes(routes!(handlers::list_incidents, handlers::create_incident))
         .routes(routes!(handlers::get_incident, handlers::update_incident, handlers::delete_incident))
         .routes(routes!(handlers::cast_vote))
-}
-
-#[derive(Default)]
-pub struct IncidentIndex {}
-
-/// Records the time of a provider feed's last good download; `None` before its first.
-pub fn set_feed_updated_at(
-    _state: &crate::state::AppState,
-    _feed_id: &str,
-    _updated_at: Option<chrono::DateTime<chrono::Utc>>,
-) {
-}
-
-/// Loads the index and keeps it current.
-pub async fn start_index_sync(_state: &SharedState) -> anyhow::Result<()> {
-    Ok(())
-}
-
-/// Sets the status of community reports past their expiry.
-pub async fn mark_expired_reports(_state: &SharedState) -> anyhow::Result<()> {
-    Ok(())
 }

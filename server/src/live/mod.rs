@@ -1,8 +1,13 @@
 //! Incident changes and user notifications over a WebSocket.
 
+mod connection;
+mod dispatcher;
 mod handlers;
+mod hub;
 pub mod schema;
 
+pub use dispatcher::start_dispatcher;
+pub use hub::LiveHub;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
@@ -11,13 +16,3 @@ use crate::state::SharedState;
 pub fn build_routes() -> OpenApiRouter<SharedState> {
     OpenApiRouter::new().routes(routes!(handlers::open_live_connection))
 }
-
-pub struct LiveHub {}
-
-impl LiveHub {
-    pub fn new(_max_connections: usize) -> Self {
-        Self {}
-    }
-}
-
-pub fn start_dispatcher(_state: &SharedState) {}

@@ -1,3 +1,4 @@
+use axum::extract::ws::Utf8Bytes;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -47,6 +48,12 @@ pub enum LiveServerMessage {
     Error {
         error: ApiError,
     },
+}
+
+impl LiveServerMessage {
+    pub(super) fn to_text(&self) -> Utf8Bytes {
+        serde_json::to_string(self).expect("LiveServerMessage is serialisable").into()
+    }
 }
 
 /// Tells a reporter what other users did with their report.
