@@ -10,6 +10,7 @@ import type { Viewport } from '@/lib/stores/viewport';
 
 /** Merges a layout, a padding change and the camera move that follow one another into one viewport. */
 const SETTLE_DELAY_MS = 120;
+const MIN_UNPADDED_HEIGHT = 120;
 
 export interface MapCanvasProps extends Omit<MapProps, 'camera' | 'size' | 'padding' | 'onCameraSettle'> {
   /** The map moves whenever it receives a different object. */
@@ -34,7 +35,10 @@ export function MapCanvas({
   const isLocationGranted = usePositionStore((state) => state.permission === 'granted');
   const [{ width, height }, setSize] = useState<MapSize>(useWindowDimensions());
   const size = useMemo(() => ({ width, height }), [width, height]);
-  const padding = useMemo(() => ({ top, bottom }), [top, bottom]);
+  const padding = useMemo(
+    () => ({ top, bottom: Math.max(0, Math.min(bottom, height - top - MIN_UNPADDED_HEIGHT)) }),
+    [top, bottom, height],
+  );
   const targetCamera = useMemo(() => resolveCameraTarget(target, size, padding), [target, size, padding]);
 
   // After a gesture the camera object stays the same, so that a padding change does not move the map back.

@@ -20,7 +20,7 @@ export const CITY_ZOOM = 12.5;
 export const STREET_ZOOM = 15;
 export const DEFAULT_MOVE_DURATION_MS = 450;
 
-const TILE_SIZE = 256;
+export const TILE_SIZE = 256;
 const MAX_MERCATOR_LAT = 85.05;
 /** Keeps a marker on the edge of a fitted box fully visible. */
 const FIT_MARGIN = 32;

@@ -41,7 +41,7 @@ function getRefreshDelayMs({ status, dataUpdatedAt }: QueryState, refreshInterva
   return Math.max(MIN_REFRESH_DELAY_MS, dataUpdatedAt + refreshIntervalMs - Date.now());
 }
 
-function getLoadStatus(result: UseQueryResult, isOnline: boolean, isOverdue: boolean): LoadStatus {
+export function getLoadStatus(result: UseQueryResult, isOnline: boolean, isOverdue: boolean): LoadStatus {
   if (!isOnline) return 'offline';
   if (result.isError) return classifyError(result.error).code === 'data_unavailable' ? 'unavailable' : 'failed';
   if (result.isPending) return 'loading';

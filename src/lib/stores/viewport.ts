@@ -5,6 +5,7 @@ import type { CameraTarget } from '@/lib/map/camera';
 import type { MapCamera } from '@/lib/services/map';
 
 import { createPersistedStore } from './createPersistedStore';
+import { usePositionStore } from './position';
 
 export interface Viewport {
   center: Coordinate;
@@ -58,6 +59,9 @@ export function centerMap({ lat, lng }: Coordinate, minZoom: number): void {
   moveCamera({ center: { lat, lng }, zoom });
 }
 
+/** Returns the centre that the Map screen shows, or that it will open on. */
 export function useMapCenter(): Coordinate {
-  return useViewportStore((state) => (state.viewport ?? WORLD_CAMERA).center);
+  const center = useViewportStore((state) => state.viewport?.center);
+  const position = usePositionStore((state) => (center ? null : state.position));
+  return center ?? position ?? WORLD_CAMERA.center;
 }

@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { EmptyState } from '@/components/ui';
+import { colors } from '@/constants/theme';
+import { useRadar } from '@/lib/queries/radar';
+import { useRoadConditions } from '@/lib/queries/roadConditions';
+import { useViewportIncidents } from '@/lib/queries/viewportIncidents';
+import { useDestinationStore } from '@/lib/stores/destination';
+import { useLayer } from '@/lib/stores/layers';
+import { useMapPanelStore } from '@/lib/stores/mapPanel';
+import { useViewportStore } from '@/lib/stores/viewport';
+
+import { ACTION_ROW_HEIGHT, BottomControls } from './controls/BottomControls';
+import { StatusBarScrim } from './controls/StatusBarScrim';
+import { TOP_CONTROLS_HEIGHT, TopControls } from './controls/TopControls';
+import { LayeredMap } from './LayeredMap';
+import { LayerPanel } from './layers/LayerPanel';
+import { MapSheets } from './MapSheets';
+import { useMapLoad } from './useMapLoad';
+
+/** Above a sheet that is taller than this fraction of the window there is no room for the bottom controls. */
+const MAX_COLLAPSED_SHEET_RATIO = 0.3;
+
+export function MapScreen(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [layerPanelHeight, setLayerPanelHeight] = useState(0);
+  const mapLoad = useMapLoad();
+
+  const viewport = useViewportStore((state) => state.viewport);
+  const incidents = useViewportIncidents(useLayer('incidents').isOn && viewport ? viewport.bbox : null);
+  const radar = useRadar(useLayer('radar').isOn);
+  const roadConditions = useRoadConditions(useLayer('roadConditions').isOn ? viewport : null);
+
+  const panelKind = useMapPanelStore((state) => state.panel?.kind);
+  const isRouteViewOpen = useDestinationStore((state) => state.isRouteViewOpen);
+  const showsTopControls = !isRouteViewOpen && (panelKind === undefined || panelKind === 'layers');
+  const showsBottomControls = panelKind === undefined && sheetHeight <= windowHeight * MAX_COLLAPSED_SHEET_RATIO;
+  // The padding also keeps the map provider's logo clear of the controls.
+  const padding = {
+    top: insets.top + (showsTopControls ? TOP_CONTROLS_HEIGHT : 0),
+    bottom: sheetHeight + (showsBottomControls || sheetHeight === 0 ? ACTION_ROW_HEIGHT + layerPanelHeight : 0),
+  };
+
+  return (
+    <View style={styles.screen}>
+      {/* The map stays mounted under the Retry screen, so that a late load recovers by itself. */}
+      <View aria-hidden={mapLoad.hasFailed} style={styles.screen}>
+        <LayeredMap
+          key={mapLoad.attempt}
+          incidents={incidents.incidents}
+          radarFrames={radar.frames}
+          roadCells={roadConditions.cells}
+          padding={padding}
+          onLoad={mapLoad.markLoaded}
+        />
+        <StatusBarScrim />
+        {showsTopControls && <TopControls incidents={incidents} />}
+        {showsBottomControls && (
+          <BottomControls bottom={sheetHeight}>
+            <LayerPanel radar={radar} roadConditions={roadConditions} onHeightChange={setLayerPanelHeight} />
+          </BottomControls>
+        )}
+        <MapSheets onHeightChange={setSheetHeight} />
+      </View>
+      {mapLoad.hasFailed && (
+        <EmptyState
+          icon="map-marker-off-outline"
+          title="Couldn't load the map"
+          message="Check your connection and try again. Weather and the forecast are still available."
+          action={{ label: 'Retry', onPress: mapLoad.retry }}
+          style={styles.failure}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  failure: { position: 'absolute', inset: 0, backgroundColor: colors.background },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui';
+import { usePositionStore } from '@/lib/stores/position';
+
+import { OPEN_SETTINGS_ACTION, useLocateMe } from './useLocateMe';
+
+export function PermissionBanner(): ReactElement | null {
+  const permission = usePositionStore((state) => state.permission);
+  const { locateMe } = useLocateMe();
+
+  if (permission === null || permission === 'granted') return null;
+  if (permission === 'blocked') {
+    return (
+      <Banner
+        icon="map-marker-off"
+        tone="accent"
+        message="Location is off for Ambermile"
+        action={OPEN_SETTINGS_ACTION}
+      />
+    );
+  }
+  return (
+    <Banner
+      icon="map-marker-radius"
+      tone="accent"
+      message="Allow location to see the roads around you"
+      action={{ label: 'Allow', onPress: locateMe }}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import type { ViewStyle } from 'react-native';
+
+import { colors, radii, shadows } from '@/constants/theme';
+
+/** The surface of a control that floats over the map. */
+export const FLOATING_STYLE: ViewStyle = {
+  borderRadius: radii.pill,
+  borderWidth: 1,
+  borderColor: colors.border,
+  backgroundColor: colors.surfaceFloating,
+  boxShadow: shadows.floating,
+};
+
+/** Larger text would make the controls cover the map. */
+export const MAX_CONTROL_FONT_SCALE = 1.3;

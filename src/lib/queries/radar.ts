@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+import { differenceInSeconds } from 'date-fns';
+import { useIsFocused } from 'expo-router';
+
+import type { RadarFrame } from '@/lib/api/generated';
+import { listRadarFramesOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { useIsOnline } from '@/lib/hooks/useIsOnline';
+import { useNow } from '@/lib/hooks/useNow';
+
+import { getLoadStatus, type LoadStatus } from './remoteData';
+
+const REFRESH_INTERVAL_MS = 2 * 60_000;
+const MAX_CURRENT_AGE_S = 20 * 60;
+const NO_FRAMES: RadarFrame[] = [];
+
+export interface Radar {
+  /** Oldest first. */
+  frames: RadarFrame[];
+  attribution: string | undefined;
+  /** `stale` when the newest frame is older than `MAX_CURRENT_AGE_S`. */
+  status: LoadStatus;
+  refresh: () => void;
+}
+
+export function getRadarTileUrl(apiUrl: string, frame: RadarFrame): string {
+  return `${apiUrl}/radar/tiles/${encodeURIComponent(frame.id)}/{z}/{x}/{y}`;
+}
+
+export function useRadar(isEnabled: boolean): Radar {
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const now = useNow();
+  const result = useQuery({
+    ...listRadarFramesOptions(),
+    enabled: isEnabled && isFocused,
+    refetchInterval: REFRESH_INTERVAL_MS,
+  });
+
+  const frames = (isEnabled && result.data?.frames) || NO_FRAMES;
+  const newestFrame = frames.at(-1);
+  const isStale = newestFrame !== undefined && differenceInSeconds(now, newestFrame.observedAt) > MAX_CURRENT_AGE_S;
+  return {
+    frames,
+    attribution: result.data?.attribution,
+    status: getLoadStatus(result, isOnline, isStale),
+    refresh: () => void result.refetch(),
+  };
+}

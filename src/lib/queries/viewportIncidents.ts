@@ -1,0 +1,91 @@
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo } from 'react';
+
+import { listIncidents, type IncidentSummary } from '@/lib/api/generated';
+import { formatBoundingBox, type BoundingBox } from '@/lib/geo';
+import { useIsOnline } from '@/lib/hooks/useIsOnline';
+import { useNow } from '@/lib/hooks/useNow';
+import { mergeCachedAnswers, type CachedIncidents } from '@/lib/map/cachedIncidents';
+import { getCurrentStatus } from '@/lib/reports/rules';
+import { useLiveViewportStore } from '@/lib/stores/liveViewport';
+
+import { listCachedAnswers, VIEWPORT_INCIDENTS_KEY, type ViewportAnswer } from './incidentCache';
+import { useCacheSlot } from './persistence';
+import { getLoadStatus, type LoadStatus } from './remoteData';
+
+const POLL_INTERVAL_MS = 30_000;
+/** Live events do not carry `isProviderDataStale`, so a slow refresh continues beside them. */
+const SUBSCRIBED_POLL_INTERVAL_MS = 5 * 60_000;
+const NO_INCIDENTS: CachedIncidents = { incidents: [], updatedAtMs: 0, isComplete: false };
+
+export interface ViewportIncidents {
+  /** The active incidents. Until the viewport has its own answer, they come from the cached answers that overlap it. */
+  incidents: IncidentSummary[];
+  /** How many more incidents the viewport holds than the server returned. */
+  omittedCount: number;
+  /** True when `incidents` were all of the viewport's incidents at `receivedAtMs`. */
+  isComplete: boolean;
+  isProviderDataStale: boolean;
+  status: LoadStatus;
+  /** 0 without data. */
+  receivedAtMs: number;
+  refresh: () => void;
+}
+
+async function fetchViewportAnswer(bbox: BoundingBox, signal: AbortSignal): Promise<ViewportAnswer> {
+  const { data } = await listIncidents({ query: { bbox: formatBoundingBox(bbox) }, signal, throwOnError: true });
+  return { ...data, bbox };
+}
+
+function usePublishLiveViewport(bbox: string | null): void {
+  useEffect(() => {
+    if (bbox === null) return;
+    useLiveViewportStore.setState({ bbox });
+    // Another screen may have published its viewport since.
+    return () => useLiveViewportStore.setState((state) => (state.bbox === bbox ? { bbox: null } : state));
+  }, [bbox]);
+}
+
+/** Keeps the incidents in `bbox` current while the calling screen is focused. `bbox` must be memoized. */
+export function useViewportIncidents(bbox: BoundingBox | null): ViewportIncidents {
+  const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const now = useNow();
+  const pollIntervalMs = useLiveViewportStore((state) =>
+    state.isSubscribed ? SUBSCRIBED_POLL_INTERVAL_MS : POLL_INTERVAL_MS,
+  );
+
+  const queryKey = [...VIEWPORT_INCIDENTS_KEY, bbox && formatBoundingBox(bbox)];
+  const result = useQuery({
+    queryKey,
+    queryFn: bbox ? ({ signal }) => fetchViewportAnswer(bbox, signal) : skipToken,
+    enabled: isFocused,
+    refetchInterval: pollIntervalMs,
+  });
+  useCacheSlot('viewport', queryKey, result);
+  usePublishLiveViewport(isFocused && bbox ? formatBoundingBox(bbox) : null);
+
+  const { data, dataUpdatedAt } = result;
+  const omittedCount = data ? data.totalCount - data.incidents.length : 0;
+  const known = useMemo(() => {
+    if (data) return { incidents: data.incidents, updatedAtMs: dataUpdatedAt, isComplete: omittedCount === 0 };
+    return bbox ? mergeCachedAnswers(listCachedAnswers(queryClient), bbox) : NO_INCIDENTS;
+  }, [queryClient, bbox, data, dataUpdatedAt, omittedCount]);
+  const incidents = useMemo(
+    () => known.incidents.filter((incident) => getCurrentStatus(incident, now) === 'active'),
+    [known, now],
+  );
+  const isOverdue = result.isFetching && now.getTime() - dataUpdatedAt > 2 * pollIntervalMs;
+
+  return {
+    incidents,
+    omittedCount,
+    isComplete: known.isComplete,
+    isProviderDataStale: data?.isProviderDataStale ?? false,
+    status: getLoadStatus(result, isOnline, isOverdue),
+    receivedAtMs: known.updatedAtMs,
+    refresh: () => void result.refetch(),
+  };
+}
