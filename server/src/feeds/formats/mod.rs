@@ -2,6 +2,7 @@
 
 pub mod alerts;
 pub mod forecast;
+pub mod grib;
 pub mod metar;
 pub mod radar;
 pub mod zones;
