@@ -1,7 +1,11 @@
 //! Incidents and weather along the straight line to a destination.
 
+mod corridor;
+mod guide_line;
 mod handlers;
 pub mod schema;
+mod slow_segments;
+mod trip_forecast;
 
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
