@@ -15,7 +15,9 @@ use utoipa_axum::routes;
 
 pub use self::mailer::{Mailer, SmtpMailer};
 use self::oidc::Issuer;
-pub use self::session::{AuthenticatedUser, authenticate_token, create_session, is_session_active};
+pub use self::session::{
+    AuthenticatedUser, authenticate_token, create_deleted_account_error, create_session, is_session_active,
+};
 use self::signing::Signer;
 use crate::config::AppConfig;
 use crate::state::SharedState;

@@ -89,6 +89,11 @@ pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<Auth
     user.ok_or_else(|| ApiError::new(ErrorCode::Unauthorized, "token is invalid, expired or signed out"))
 }
 
+/// The error for a request whose account was deleted after its token was checked.
+pub fn create_deleted_account_error() -> ApiError {
+    ApiError::new(ErrorCode::Unauthorized, "the token's account was deleted")
+}
+
 /// Returns false once the session has expired, was signed out, or its account was deleted.
 pub async fn is_session_active(state: &AppState, session_id: Uuid) -> Result<bool, DbErr> {
     Ok(find_user_by_session(state, session_id).await?.is_some())

@@ -5,8 +5,9 @@ use sea_orm::TransactionTrait;
 use super::repository::{delete_profile, load_profile, store_display_name};
 use super::schema::{OwnIncidentPage, OwnIncidentsQuery, Profile, SetDisplayNameRequest};
 use crate::auth::AuthenticatedUser;
-use crate::error::{ApiError, ApiResult, ErrorCode};
-use crate::extract::Json;
+use crate::error::ApiResult;
+use crate::extract::{Json, Query};
+use crate::incidents::account;
 use crate::state::SharedState;
 
 /// Returns the caller's profile and totals.
@@ -19,8 +20,10 @@ pub async fn get_profile(State(state): State<SharedState>, user: AuthenticatedUs
 #[utoipa::path(delete, path = "/me", security(("bearer" = [])), responses((status = 204)))]
 pub async fn delete_account(State(state): State<SharedState>, user: AuthenticatedUser) -> ApiResult<StatusCode> {
     let transaction = state.database.begin().await?;
+    let changes = account::delete_user_content(&transaction, user.id, state.clock.now()).await?;
     delete_profile(&transaction, user.id).await?;
     transaction.commit().await?;
+    changes.apply_to_index(&state);
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -38,8 +41,10 @@ pub async fn set_display_name(
     Json(request): Json<SetDisplayNameRequest>,
 ) -> ApiResult<Json<Profile>> {
     let transaction = state.database.begin().await?;
-    store_display_name(&transaction, user.id, &request.display_name).await?;
+    let profile = store_display_name(&transaction, user.id, &request.display_name).await?;
+    let changes = account::rename_reporter(&transaction, user.id, &profile.display_name.unwrap_or_default()).await?;
     transaction.commit().await?;
+    changes.apply_to_index(&state);
     Ok(Json(load_profile(&state.database, user.id).await?))
 }
 
@@ -51,6 +56,11 @@ pub async fn set_display_name(
     params(OwnIncidentsQuery),
     responses((status = 200, body = OwnIncidentPage))
 )]
-pub async fn list_own_incidents() -> ApiError {
-    ApiError::new(ErrorCode::DataUnavailable, "not implemented")
+pub async fn list_own_incidents(
+    State(state): State<SharedState>,
+    user: AuthenticatedUser,
+    Query(query): Query<OwnIncidentsQuery>,
+) -> ApiResult<Json<OwnIncidentPage>> {
+    let (incidents, next_cursor) = account::list_own_incidents(&state, user.id, query.cursor.as_deref()).await?;
+    Ok(Json(OwnIncidentPage { incidents, next_cursor }))
 }

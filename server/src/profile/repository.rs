@@ -5,8 +5,10 @@ use uuid::Uuid;
 
 use super::display_name::parse_display_name;
 use super::schema::Profile;
+use crate::auth::create_deleted_account_error;
 use crate::entity::profile;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::incidents::account::count_user_totals;
 
 /// Returns the profile of the verified, lower-case address `email`, and creates it at the first sign-in.
 pub async fn find_or_create_profile(
@@ -39,15 +41,17 @@ fn build_new_profile(email: Option<&str>, now: DateTime<Utc>) -> profile::Active
 }
 
 pub async fn load_profile(connection: &impl ConnectionTrait, profile_id: Uuid) -> ApiResult<Profile> {
-    let row = profile::Entity::find_by_id(profile_id).one(connection).await?.ok_or_else(build_deleted_profile_error)?;
+    let row =
+        profile::Entity::find_by_id(profile_id).one(connection).await?.ok_or_else(create_deleted_account_error)?;
+    let totals = count_user_totals(connection, profile_id).await?;
     Ok(Profile {
         id: row.id,
         display_name: row.display_name,
         created_at: row.created_at.trunc_subsecs(0),
-        report_count: 0,
-        vote_count: 0,
-        confirm_count: 0,
-        dismiss_count: 0,
+        report_count: totals.report_count,
+        vote_count: totals.confirm_count + totals.dismiss_count,
+        confirm_count: totals.confirm_count,
+        dismiss_count: totals.dismiss_count,
     })
 }
 
@@ -68,7 +72,7 @@ pub async fn store_display_name(
         (Some(SqlErr::UniqueConstraintViolation(_)), _) => {
             ApiError::new(ErrorCode::DisplayNameTaken, "displayName belongs to another profile")
         }
-        (_, DbErr::RecordNotUpdated) => build_deleted_profile_error(),
+        (_, DbErr::RecordNotUpdated) => create_deleted_account_error(),
         (_, error) => error.into(),
     })
 }
@@ -77,9 +81,4 @@ pub async fn store_display_name(
 pub async fn delete_profile(connection: &impl ConnectionTrait, profile_id: Uuid) -> Result<(), DbErr> {
     profile::Entity::delete_by_id(profile_id).exec(connection).await?;
     Ok(())
-}
-
-/// For a request that was authenticated just before its account was deleted.
-fn build_deleted_profile_error() -> ApiError {
-    ApiError::new(ErrorCode::Unauthorized, "profile was deleted")
 }

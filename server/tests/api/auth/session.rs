@@ -1,3 +1,4 @@
+use ambermile_dev::samples::CHICAGO;
 use chrono::TimeDelta;
 
 use crate::support::TestApp;
@@ -67,4 +68,14 @@ async fn sign_out_keeps_the_sessions_of_other_devices() {
     assert_eq!(user.delete("/auth/session").await.status, 204);
 
     assert_eq!(other_device.get("/me").await.status, 200);
+}
+
+#[tokio::test]
+async fn public_route_ignores_an_expired_token() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    app.clock.advance_by(TimeDelta::days(90));
+    let incident = app.create_user().await.create_incident("pothole", CHICAGO).await;
+
+    assert_eq!(user.get(&format!("/incidents/{}", incident.id)).await.status, 200);
 }

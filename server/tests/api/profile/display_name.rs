@@ -1,7 +1,9 @@
+use ambermile_dev::samples::CHICAGO;
 use futures::future::join_all;
 use serde_json::json;
 
 use crate::auth::count_successes;
+use crate::support::incident::WORLD_BBOX;
 use crate::support::user::TestUser;
 use crate::support::{TestApp, TestResponse};
 
@@ -57,4 +59,15 @@ async fn one_of_concurrent_claims_gets_the_name() {
     let responses = join_all(users.iter().map(|user| set_display_name(user, "Maya"))).await;
 
     assert_eq!(count_successes(&responses), 1);
+}
+
+#[tokio::test]
+async fn new_name_shows_on_earlier_reports() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    user.create_incident("pothole", CHICAGO).await;
+
+    set_display_name(&user, " Night Owl ").await;
+
+    assert_eq!(app.list_incidents(WORLD_BBOX).await.incidents[0].reporter_name.as_deref(), Some("Night Owl"));
 }

@@ -1,1 +1,3 @@
+mod deletion;
 mod display_name;
+mod own_incidents;
