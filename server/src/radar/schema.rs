@@ -2,6 +2,16 @@ use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 
+use crate::geometry::BoundingBox;
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct RadarFramesQuery {
+    /// `west,south,east,north`. Selects the radar domain whose times are listed; the default is the largest.
+    #[param(value_type = Option<String>)]
+    pub bbox: Option<BoundingBox>,
+}
+
 #[derive(Debug, Serialize, ToSchema)]
 pub struct RadarFrameList {
     /// Oldest first.
