@@ -59,13 +59,13 @@ fn describe_error(error: FeedError) -> anyhow::Error {
 
 fn print_report(report: &FileReport) -> std::io::Result<()> {
     let mut output = std::io::BufWriter::new(std::io::stdout().lock());
+    for line in &report.lines {
+        writeln!(output, "{line}")?;
+    }
     writeln!(output, "records: {}", report.record_count)?;
     writeln!(output, "skipped: {}", report.skip_counts.total_count())?;
     for (reason, count) in report.skip_counts.iter() {
         writeln!(output, "  {count} x {reason}")?;
-    }
-    for line in &report.lines {
-        writeln!(output, "{line}")?;
     }
     output.flush()
 }

@@ -1,4 +1,5 @@
 use anyhow::Context;
+use chrono::{DateTime, Utc};
 use sea_orm::ActiveValue::Set;
 use sea_orm::{ActiveModelTrait, ColumnTrait, DatabaseConnection, EntityTrait, QueryFilter, TransactionTrait};
 use sqlx::PgConnection;
@@ -27,6 +28,18 @@ pub async fn get_status(database: &DatabaseConnection, feed_id: &str) -> anyhow:
     feed::Entity::find_by_id(feed_id).one(database).await?.with_context(|| format!("feed {feed_id:?} has no row"))
 }
 
+pub async fn list_idle_feeds(
+    database: &DatabaseConnection,
+    idle_since: DateTime<Utc>,
+) -> anyhow::Result<Vec<feed::Model>> {
+    Ok(feed::Entity::find().filter(feed::Column::AttemptedAt.lt(idle_since)).all(database).await?)
+}
+
+pub async fn delete_status(database: &DatabaseConnection, feed_id: &str) -> anyhow::Result<()> {
+    feed::Entity::delete_by_id(feed_id).exec(database).await?;
+    Ok(())
+}
+
 /// Writes the columns that are set in `changes`.
 pub async fn update_status(database: &DatabaseConnection, changes: feed::ActiveModel) -> anyhow::Result<feed::Model> {
     Ok(changes.update(database).await?)
@@ -49,6 +62,8 @@ pub async fn publish_status(database: &DatabaseConnection, changes: feed::Active
 /// It is outside the pool, because a download can take minutes.
 pub async fn try_lock_feed(database: &DatabaseConnection, feed_id: &str) -> anyhow::Result<Option<PgConnection>> {
     let mut connection = open_connection(&database.get_postgres_connection_pool().connect_options()).await?;
+    // With the default keepalive, a host that vanishes would hold the lock for two hours.
+    sqlx::raw_sql("SET tcp_keepalives_idle = 30; SET tcp_keepalives_interval = 10").execute(&mut connection).await?;
     let is_locked: bool = sqlx::query_scalar("SELECT pg_try_advisory_lock(hashtextextended('feed refresh ' || $1, 0))")
         .bind(feed_id)
         .fetch_one(&mut connection)

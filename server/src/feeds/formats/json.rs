@@ -1,8 +1,7 @@
 use serde::Deserialize;
 
+use super::MAX_NESTING_DEPTH;
 use crate::feeds::{FeedError, FeedErrorCode, FeedResult};
-
-pub const MAX_NESTING_DEPTH: usize = 64;
 
 /// Parses a document whose root is a JSON object. To let one bad record be skipped, declare the records as
 /// `Vec<&RawValue>` and parse each separately.

@@ -35,7 +35,9 @@ pub trait Ingester: Sync {
 
 pub fn get_ingester(format: FeedFormat) -> &'static dyn Ingester {
     match format {
-        FeedFormat::Wzdx | FeedFormat::Open511 | FeedFormat::Datex2 => &provider::ProviderIngester,
+        FeedFormat::Wzdx => &provider::ProviderIngester::Wzdx,
+        FeedFormat::Open511 => &provider::ProviderIngester::Open511,
+        FeedFormat::Datex2 => &provider::ProviderIngester::Datex2,
         FeedFormat::ForecastGrib2 => &forecast::ForecastIngester,
         FeedFormat::MetarCsv => &metar::MetarIngester,
         FeedFormat::NwsAlerts => &alerts::AlertIngester,
@@ -83,6 +85,6 @@ pub struct CheckOptions {
 pub struct FileReport {
     pub record_count: usize,
     pub skip_counts: SkipCounts,
-    /// What the file yields, printed below the counts.
+    /// What the file yields, printed above the counts.
     pub lines: Vec<String>,
 }

@@ -1,1 +1,12 @@
-
+mod check_feed;
+mod faults;
+mod fixtures;
+mod health;
+mod jobs;
+mod large_feed;
+mod open511_pages;
+mod road_samples;
+mod schedule;
+mod secrets;
+mod sources;
+mod storage;
