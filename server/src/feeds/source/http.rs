@@ -7,7 +7,7 @@ use anyhow::Context;
 use chrono::{DateTime, Utc};
 use futures::TryStreamExt;
 use reqwest::header::{self, HeaderMap, HeaderName, HeaderValue};
-use reqwest::{Client, RequestBuilder, Response, StatusCode, redirect};
+use reqwest::{Client, Method, RequestBuilder, Response, StatusCode, redirect};
 use url::{Host, Url};
 
 use super::body::{SizeLimit, collect_body};
@@ -45,8 +45,7 @@ impl HttpTransport {
         request: Request<'_>,
         size_limit: SizeLimit,
     ) -> FeedResult<Option<Document>> {
-        let response = self.build_request(url, request).send().await;
-        let response = response.map_err(|error| convert_error(FeedErrorCode::Unreachable, error))?;
+        let response = execute_request(add_request_headers(self.build_request(Method::GET, url), request)).await?;
         match (request, response.status()) {
             (Request::Document { known_version: Some(_) }, StatusCode::NOT_MODIFIED) => return Ok(None),
             (Request::Document { .. }, StatusCode::OK) | (Request::Range { .. }, StatusCode::PARTIAL_CONTENT) => {}
@@ -58,24 +57,39 @@ impl HttpTransport {
         Ok(Some(Document { bytes: collect_body(chunks, declared_size_bytes, size_limit).await?, content_version }))
     }
 
-    fn build_request(&self, url: &Url, request: Request<'_>) -> RequestBuilder {
+    pub async fn send_head_request(&self, url: &Url) -> FeedResult<()> {
+        let response = execute_request(self.build_request(Method::HEAD, url)).await?;
+        if response.status() != StatusCode::OK {
+            return Err(create_status_error(&response));
+        }
+        Ok(())
+    }
+
+    fn build_request(&self, method: Method, url: &Url) -> RequestBuilder {
         // A link to a later page can already hold the key.
         let is_in_url = |name: &str| url.query_pairs().any(|(url_name, _)| url_name == name);
         let missing_query: Vec<_> = self.query.iter().filter(|(name, _)| !is_in_url(name)).collect();
-        let builder = self.client.get(url.clone()).query(&missing_query);
-        match request {
-            Request::Document { known_version } => match known_version.and_then(|version| version.split_once(": ")) {
-                Some((name, value)) => builder.header(name, value),
-                None => builder,
-            },
-            Request::Range { start, end } => {
-                let last_byte = end.map(|end| (end - 1).to_string()).unwrap_or_default();
-                builder
-                    .header(header::RANGE, format!("bytes={start}-{last_byte}"))
-                    .header(header::ACCEPT_ENCODING, "identity")
-            }
+        self.client.request(method, url.clone()).query(&missing_query)
+    }
+}
+
+fn add_request_headers(builder: RequestBuilder, request: Request<'_>) -> RequestBuilder {
+    match request {
+        Request::Document { known_version } => match known_version.and_then(|version| version.split_once(": ")) {
+            Some((name, value)) => builder.header(name, value),
+            None => builder,
+        },
+        Request::Range { start, end } => {
+            let last_byte = end.map(|end| (end - 1).to_string()).unwrap_or_default();
+            builder
+                .header(header::RANGE, format!("bytes={start}-{last_byte}"))
+                .header(header::ACCEPT_ENCODING, "identity")
         }
     }
+}
+
+async fn execute_request(builder: RequestBuilder) -> FeedResult<Response> {
+    builder.send().await.map_err(|error| convert_error(FeedErrorCode::Unreachable, error))
 }
 
 fn read_headers(config: &FeedConfig, environment: &Environment) -> anyhow::Result<HeaderMap> {

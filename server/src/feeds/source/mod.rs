@@ -84,6 +84,18 @@ impl Source {
         Ok(bytes)
     }
 
+    /// Returns whether the file at `url` exists, without downloading it.
+    pub async fn has_document(&self, url: &Url) -> FeedResult<bool> {
+        let result = match &self.transport {
+            Transport::Http(http) => self.enforce_timeout(http.send_head_request(url)).await,
+            Transport::Store(store) => self.enforce_timeout(store.send_head_request(url)).await,
+        };
+        match result {
+            Err(error) if error.code == FeedErrorCode::NotFound => Ok(false),
+            result => result.map(|()| true),
+        }
+    }
+
     /// Returns the files directly in the directory at `url`, sorted by name. An absent directory is empty.
     pub async fn list_directory(&self, url: &Url) -> FeedResult<Vec<DirectoryEntry>> {
         match &self.transport {

@@ -5,7 +5,7 @@ use futures::TryStreamExt;
 use object_store::aws::{AmazonS3, AmazonS3Builder};
 use object_store::local::LocalFileSystem;
 use object_store::path::Path;
-use object_store::{GetOptions, GetRange, ObjectMeta, ObjectStore, RetryConfig};
+use object_store::{GetOptions, GetRange, ObjectMeta, ObjectStore, ObjectStoreExt, RetryConfig};
 use url::Url;
 
 use super::body::{SizeLimit, collect_body};
@@ -46,6 +46,11 @@ impl StoreTransport {
         let declared_size_bytes = object.range.end - object.range.start;
         let chunks = object.into_stream().map_err(convert_error);
         Ok(Some(Document { bytes: collect_body(chunks, declared_size_bytes, size_limit).await?, content_version }))
+    }
+
+    pub async fn send_head_request(&self, url: &Url) -> FeedResult<()> {
+        self.store.head(&parse_path(url)?).await.map_err(convert_error)?;
+        Ok(())
     }
 
     pub async fn list_directory(&self, url: &Url) -> FeedResult<Vec<DirectoryEntry>> {

@@ -8,7 +8,7 @@ use ambermile_server::feeds;
 use ambermile_server::feeds::schema::{FeedHealth, Health};
 use axum::Router;
 use axum::extract::State;
-use axum::http::{HeaderMap, StatusCode, Uri, header};
+use axum::http::{HeaderMap, Method, StatusCode, Uri, header};
 use axum::response::{IntoResponse, Response};
 use bytes::Bytes;
 use parking_lot::Mutex;
@@ -39,6 +39,7 @@ impl TestApp {
 
 #[derive(Debug, Clone)]
 pub struct FeedRequest {
+    pub method: Method,
     pub uri: Uri,
     pub headers: HeaderMap,
 }
@@ -95,8 +96,13 @@ impl FeedServer {
     }
 }
 
-async fn handle_request(State(state): State<Arc<ServerState>>, uri: Uri, headers: HeaderMap) -> Response {
-    let request = FeedRequest { uri, headers };
+async fn handle_request(
+    State(state): State<Arc<ServerState>>,
+    method: Method,
+    uri: Uri,
+    headers: HeaderMap,
+) -> Response {
+    let request = FeedRequest { method, uri, headers };
     state.requests.lock().push(request.clone());
     let responder = state.responders.lock().get(request.uri.path()).cloned();
     responder.map_or_else(|| StatusCode::NOT_FOUND.into_response(), |responder| responder(&request))
