@@ -23,7 +23,9 @@ export class TestServer {
 
   async start(omittedSamples: SampleKind[]): Promise<void> {
     const omitArguments = omittedSamples.flatMap((kind) => ['--omit-samples', kind]);
-    const child = spawn(EXECUTABLE_PATH, ['--temporary-database', '--listen-address', '127.0.0.1:0', ...omitArguments]);
+    const serverArguments = ['--temporary-database', '--listen-address', '127.0.0.1:0', ...omitArguments];
+    // Jest gives each test file a copy of `process.env`, which `spawn` does not read by default.
+    const child = spawn(EXECUTABLE_PATH, serverArguments, { env: process.env });
     this.child = child;
 
     const port = await new Promise<number>((resolve, reject) => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import * as api from '@/lib/api/generated';
 import type { Client } from '@/lib/api/generated/client';
+import { formatBoundingBox, getBoundingBoxAround, type Coordinate } from '@/lib/geo';
 import type { DeviceSession } from '@/lib/stores/session';
 
 type ReportFields = Pick<api.CreateIncidentRequest, 'type' | 'lat' | 'lng' | 'note' | 'ageSeconds'>;
@@ -26,6 +27,11 @@ export class TestUser {
 
   async getIncident(id: string): Promise<api.Incident> {
     return (await api.getIncident({ ...this.options, path: { id } })).data;
+  }
+
+  async listIncidentsAround(center: Coordinate): Promise<api.IncidentSummary[]> {
+    const bbox = formatBoundingBox(getBoundingBoxAround(center, 5000));
+    return (await api.listIncidents({ ...this.options, query: { bbox } })).data.incidents;
   }
 
   async listOwnIncidents(): Promise<api.Incident[]> {
