@@ -1,3 +1,13 @@
+/** Name prefixes of the packages that ship untranspiled code or only ES modules. */
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@sentry/react-native',
+  'standard-navigation',
+  'supercluster',
+  'kdbush',
+];
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -6,6 +16,7 @@ function createProject(platform) {
     testMatch: ['<rootDir>/tests/**/*.test.ts?(x)'],
     setupFiles: ['<rootDir>/tests/support/mockNativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpTests.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     moduleNameMapper: {
       '^@/assets/(.*)$': '<rootDir>/assets/$1',
       '^@/(.*)$': '<rootDir>/src/$1',
