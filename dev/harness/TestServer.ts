@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { setDisplayName, startSignIn, verifyCode } from '@/lib/api/generated';
+import { setDisplayName, startSignIn, verifyCode, type VoteKind } from '@/lib/api/generated';
 import { createClient } from '@/lib/api/generated/client';
 
 import { ApiProxy } from './ApiProxy';
@@ -72,5 +72,13 @@ export class TestServer {
     const { data } = await verifyCode({ ...options, body: { email, code: await this.readSignInCode(email) } });
     await setDisplayName({ ...options, auth: data.token, body: { displayName } });
     return new TestUser(this.client, email, { token: data.token, userId: data.profile.id, displayName });
+  }
+
+  /** Has `voterCount` new users vote on an incident. */
+  async castVotes(incidentId: string, kind: VoteKind, voterCount: number): Promise<void> {
+    for (let index = 0; index < voterCount; index += 1) {
+      const voter = await this.createUser();
+      await voter.castVote(incidentId, kind);
+    }
   }
 }

@@ -1,4 +1,4 @@
-import { test as baseTest, type Page } from '@playwright/test';
+import { expect, test as baseTest, type Page } from '@playwright/test';
 
 import type { FakePosition } from '../fakes/FakeLocation';
 import type { PreviewOptions } from '../preview/previewOptions';
@@ -6,7 +6,7 @@ import { TestServer, type SampleKind } from './TestServer';
 import type { TestUser } from './TestUser';
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
-/** Sheets, toasts and map tiles animate without an event to wait for. Only screenshots depend on this delay. */
+/** Sheets and toasts animate without an event to wait for. Only screenshots depend on this delay. */
 const ANIMATION_DURATION_MS = 1000;
 
 interface OpenOptions extends Omit<PreviewOptions, 'apiUrl' | 'session'> {
@@ -44,6 +44,7 @@ export class PreviewApp {
   async captureScreenshot(name: string): Promise<void> {
     const fileName = [name, process.env.SCREEN_WIDTH, process.env.UNITS].filter(Boolean).join('-');
     await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    await expect(this.page.locator('[data-testid=preview-map][aria-busy=true]:visible')).toHaveCount(0);
     await this.page.screenshot({ path: `screenshots/${fileName}.png` });
   }
 }
@@ -65,4 +66,4 @@ export const test = baseTest.extend<{ omittedSamples: SampleKind[]; server: Test
   },
 });
 
-export { expect } from '@playwright/test';
+export { expect };

@@ -71,8 +71,7 @@ test('removes the marker of a report that three users dismissed', async () => {
   const position = createPosition();
   const reporter = await server.createUser();
   const { id } = await reporter.createIncident({ type: 'debris', ...position });
-  await (await server.createUser()).castVote(id, 'dismiss');
-  await (await server.createUser()).castVote(id, 'dismiss');
+  await server.castVotes(id, 'dismiss', 2);
   await renderApp({ user: await server.createUser(), position });
 
   await pressMarker(/Debris/);

@@ -44,9 +44,7 @@ test('shows the totals of reports, confirms and dismisses', async () => {
 
 test('lists a dismissed report as past', async () => {
   const { user, incident } = await createReporter();
-  for (let index = 0; index < 3; index += 1) {
-    await (await server.createUser()).castVote(incident.id, 'dismiss');
-  }
+  await server.castVotes(incident.id, 'dismiss', 3);
 
   await renderApp({ path: '/profile', user });
 
