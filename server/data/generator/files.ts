@@ -17,3 +17,7 @@ export function writeOutputFile(relativePath: string, text: string): void {
   writeFileSync(outputPath, content);
   console.log(`${relativePath}: ${content.length} bytes`);
 }
+
+export function formatTsv(rows: string[][]): string {
+  return rows.map((columns) => `${columns.join('\t')}\n`).join('');
+}

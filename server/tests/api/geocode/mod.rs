@@ -1,1 +1,3 @@
-
+mod nearest;
+mod routes;
+mod search;
