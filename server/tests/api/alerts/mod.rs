@@ -1,1 +1,5 @@
-
+mod areas;
+mod availability;
+mod fixtures;
+mod messages;
+mod real_samples;
