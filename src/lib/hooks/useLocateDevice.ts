@@ -5,7 +5,7 @@ import { usePositionStore } from '@/lib/stores/position';
 
 const MAX_POSITION_AGE_MS = 60_000;
 
-export function isPositionFresh(position: DevicePosition, nowMs: number): boolean {
+export function isPositionFresh(position: Pick<DevicePosition, 'timestampMs'>, nowMs: number): boolean {
   return nowMs - position.timestampMs <= MAX_POSITION_AGE_MS;
 }
 
