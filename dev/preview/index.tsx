@@ -6,6 +6,7 @@ import type { Services } from '@/lib/services';
 import { Root } from '@/Root';
 
 import { createFakeServices } from '../fakes';
+import { replayTrackInDriveMode, SAMPLE_DRIVE_TRACK } from '../fakes/driveTrack';
 import { PreviewMap } from './map/PreviewMap';
 import './preview.css';
 
@@ -18,6 +19,8 @@ const services: Services = {
   ...window.fakeServices,
   apiUrl: window.previewOptions?.apiUrl ?? readApiUrl(),
   MapView: PreviewMap,
+  // A browser test moves the fake phone itself.
+  location: replayTrackInDriveMode(window.fakeServices.location, window.previewOptions ? [] : SAMPLE_DRIVE_TRACK),
 };
 
 registerRootComponent(() => <Root services={services} />);

@@ -1,18 +1,20 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
-
 import { Map as MapLibreMap, type CameraOptions, type MapMouseEvent, type MapTouchEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 
 import { DEFAULT_MOVE_DURATION_MS } from '@/lib/map/camera';
 import type { MapCamera, MapProps } from '@/lib/services/map';
 
-import { baseMapData } from './baseMapData';
+import { baseMapUrl } from './baseMapData';
 import { PreviewOverlays } from './PreviewOverlays';
 import { createPreviewStyle } from './previewStyle';
 
 /** MapLibre counts zoom levels for 512 px tiles, and the app for 256 px tiles. */
 const ZOOM_OFFSET = 1;
 const LONG_PRESS_DELAY_MS = 500;
+/** The layout rules that MapLibre needs. Metro serves no imported style sheet under `--no-dev`. */
+const STYLE_SHEET = `
+  .maplibregl-canvas { position: absolute; touch-action: none }
+  .maplibregl-marker { position: absolute; top: 0; left: 0 }`;
 
 function toCameraOptions({ center, zoom, headingDeg = 0, pitchDeg = 0 }: MapCamera): CameraOptions {
   return { center: [center.lng, center.lat], zoom: zoom - ZOOM_OFFSET, bearing: headingDeg, pitch: pitchDeg };
@@ -66,6 +68,7 @@ export function PreviewMap(props: MapProps): ReactElement {
       ...toCameraOptions(getProps().camera),
       container: containerRef.current,
       attributionControl: false,
+      fadeDuration: 0,
       dragRotate: false,
       dragPan: !getProps().isLocked,
       scrollZoom: !getProps().isLocked,
@@ -74,7 +77,10 @@ export function PreviewMap(props: MapProps): ReactElement {
     let isRemoved = false;
     addListeners(newMap, () => getProps());
     newMap.on('style.load', () => setIsStyleLoaded(true));
-    void baseMapData.then((data) => isRemoved || newMap.setStyle(createPreviewStyle(data)));
+    baseMapUrl.then(
+      (url) => isRemoved || newMap.setStyle(createPreviewStyle(url)),
+      () => (newMap.getContainer().ariaBusy = 'false'),
+    );
     setMap(newMap);
     return () => {
       isRemoved = true;
@@ -97,6 +103,7 @@ export function PreviewMap(props: MapProps): ReactElement {
       aria-busy
       style={{ position: 'absolute', inset: 0, isolation: 'isolate' }}
     >
+      <style>{STYLE_SHEET}</style>
       {map && isStyleLoaded && <PreviewOverlays map={map} {...props} />}
     </div>
   );

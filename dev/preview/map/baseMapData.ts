@@ -5,18 +5,38 @@ import { Asset } from 'expo-asset';
 import type { Feature, FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson';
 import { PbfReader } from 'pbf';
 import { feature as decodeTopology } from 'topojson-client';
-import worldTopology from 'world-atlas/countries-50m.json';
+import worldTopology from 'world-atlas/countries-110m.json';
 
 import { wrapDegrees } from '@/lib/geo';
 
+import type { FeatureKind } from './previewStyle';
 import { createSampleTraffic } from './sampleTraffic';
 
 const TILE_LAYERS = ['landuse', 'water', 'road', 'road_label', 'place_label'];
 
+/** The features that are drawn, by tile layer and class. */
+const FEATURE_KINDS: Partial<Record<string, FeatureKind>> = {
+  water: 'water',
+  'landuse/park': 'park',
+  'landuse/cemetery': 'park',
+  'road/street': 'minorRoad',
+  'road/tertiary': 'minorRoad',
+  'road/secondary': 'majorRoad',
+  'road/primary': 'majorRoad',
+  'road/motorway_link': 'majorRoad',
+  'road/trunk': 'highway',
+  'road/motorway': 'highway',
+  'road_label/primary': 'roadLabel',
+  'road_label/secondary': 'roadLabel',
+  'place_label/neighbourhood': 'placeLabel',
+  'place_label/village': 'placeLabel',
+  'place_label/town': 'placeLabel',
+};
+
 /** Continues the lake beyond the eastern edge of the tiles. */
 const LAKE_MICHIGAN: Feature<Polygon> = {
   type: 'Feature',
-  properties: { layer: 'water' },
+  properties: { kind: 'water' },
   geometry: {
     type: 'Polygon',
     // prettier-ignore
@@ -36,10 +56,13 @@ async function decodeTile(fileName: string): Promise<Feature[]> {
   const response = await fetch(Asset.fromModule(tileModules(fileName)).uri);
   const { layers } = new VectorTile(new PbfReader(await response.arrayBuffer()));
   return TILE_LAYERS.flatMap((layer) =>
-    Array.from({ length: layers[layer]?.length ?? 0 }, (_, index) => {
-      const feature = layers[layer].feature(index).toGeoJSON(x, y, z);
-      return { ...feature, properties: { ...feature.properties, layer } };
-    }),
+    Array.from({ length: layers[layer]?.length ?? 0 }, (_, index) => layers[layer].feature(index)).flatMap(
+      (feature) => {
+        const { class: featureClass, type, name, localrank } = feature.properties;
+        const kind = FEATURE_KINDS[`${layer}/${featureClass ?? type}`] ?? FEATURE_KINDS[layer];
+        return kind ? [{ ...feature.toGeoJSON(x, y, z), properties: { kind, name, rank: localrank } }] : [];
+      },
+    ),
   );
 }
 
@@ -58,15 +81,15 @@ function decodeCountries(): Feature[] {
   return countries.features.map(({ geometry }) => {
     const polygons = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
     const coordinates = polygons.map((rings) => rings.map(unwrapRing));
-    return { type: 'Feature', properties: { layer: 'country' }, geometry: { type: 'MultiPolygon', coordinates } };
+    return { type: 'Feature', properties: { kind: 'country' }, geometry: { type: 'MultiPolygon', coordinates } };
   });
 }
 
-async function loadBaseMapData(): Promise<FeatureCollection> {
+async function createBaseMapUrl(): Promise<string> {
   const chicagoFeatures = (await Promise.all(tileModules.keys().map(decodeTile))).flat();
   const features = [...decodeCountries(), LAKE_MICHIGAN, ...chicagoFeatures, ...createSampleTraffic(chicagoFeatures)];
-  return { type: 'FeatureCollection', features };
+  return URL.createObjectURL(new Blob([JSON.stringify({ type: 'FeatureCollection', features })]));
 }
 
-/** Each feature names its layer in the `layer` property. */
-export const baseMapData = loadBaseMapData();
+/** The object URL of a GeoJSON document, which every map's worker reads without the main thread. */
+export const baseMapUrl = createBaseMapUrl();

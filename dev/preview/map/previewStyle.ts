@@ -1,10 +1,11 @@
-import type { FeatureCollection } from 'geojson';
 import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
 
 import { MAP_COLORS } from '@/constants/mapStyle';
 import { fontFamilies } from '@/constants/theme';
 
-import { HIGHWAY_CLASSES } from './sampleTraffic';
+/** The `kind` property of a base map feature. */
+export type FeatureKind =
+  'country' | 'water' | 'park' | 'minorRoad' | 'majorRoad' | 'highway' | 'traffic' | 'roadLabel' | 'placeLabel';
 
 export const TRAFFIC_LAYER_ID = 'traffic';
 /** Tile layers are inserted under this layer. */
@@ -14,9 +15,8 @@ export const SHAPE_SOURCE_ID = 'shapes';
 const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
 const LABEL_PAINT = { 'text-color': MAP_COLORS.label, 'text-halo-color': MAP_COLORS.land, 'text-halo-width': 1.2 };
 
-function matchLayer(layer: string, classes?: string[]): ExpressionSpecification {
-  const hasClass: ExpressionSpecification | true = classes ? ['in', ['get', 'class'], ['literal', classes]] : true;
-  return ['all', ['==', ['get', 'layer'], layer], hasClass];
+function matchKind(kind: FeatureKind): ExpressionSpecification {
+  return ['==', ['get', 'kind'], kind];
 }
 
 /** Returns a line width that is `cityWidth` at city scale, and grows as the map zooms in. */
@@ -24,18 +24,17 @@ function scaleWidth(cityWidth: number, streetWidth: number): ExpressionSpecifica
   return ['interpolate', ['exponential', 1.4], ['zoom'], 8, cityWidth / 4, 11.5, cityWidth, 16, streetWidth];
 }
 
-function createRoadLayer(
-  id: string,
-  classes: string[],
+function createLineLayer(
+  kind: FeatureKind,
   color: string,
-  width: ExpressionSpecification,
+  width: ExpressionSpecification | number,
 ): LayerSpecification {
   const paint = { 'line-color': color, 'line-width': width };
-  return { id, type: 'line', source: 'base', filter: matchLayer('road', classes), layout: ROUND_LINE, paint };
+  return { id: `${kind}-line`, type: 'line', source: 'base', filter: matchKind(kind), layout: ROUND_LINE, paint };
 }
 
-function createFillLayer(id: string, filter: ExpressionSpecification, color: string): LayerSpecification {
-  return { id, type: 'fill', source: 'base', filter, paint: { 'fill-color': color } };
+function createFillLayer(kind: FeatureKind, color: string): LayerSpecification {
+  return { id: `${kind}-fill`, type: 'fill', source: 'base', filter: matchKind(kind), paint: { 'fill-color': color } };
 }
 
 function createShapeLineLayer(isDotted: boolean): LayerSpecification {
@@ -54,38 +53,28 @@ function createShapeLineLayer(isDotted: boolean): LayerSpecification {
 }
 
 /** The style names no `glyphs` URL, so MapLibre draws labels with the app's own fonts. */
-export function createPreviewStyle(baseMap: FeatureCollection): StyleSpecification {
+export function createPreviewStyle(baseMapUrl: string): StyleSpecification {
   return {
     version: 8,
+    transition: { duration: 0 },
     sources: {
-      base: { type: 'geojson', data: baseMap, tolerance: 0.1 },
+      base: { type: 'geojson', data: baseMapUrl, tolerance: 0.1 },
       [SHAPE_SOURCE_ID]: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
     },
     layers: [
       { id: 'sea', type: 'background', paint: { 'background-color': MAP_COLORS.water } },
-      createFillLayer('land', matchLayer('country'), MAP_COLORS.land),
-      {
-        id: 'borders',
-        type: 'line',
-        source: 'base',
-        filter: matchLayer('country'),
-        paint: { 'line-color': MAP_COLORS.highway, 'line-width': 0.6 },
-      },
-      createFillLayer('parks', matchLayer('landuse', ['park', 'cemetery', 'wood']), MAP_COLORS.park),
-      createFillLayer('water', matchLayer('water'), MAP_COLORS.water),
-      createRoadLayer('minor-roads', ['street', 'tertiary', 'link'], MAP_COLORS.minorRoad, scaleWidth(0.9, 9)),
-      createRoadLayer(
-        'major-roads',
-        ['primary', 'secondary', 'motorway_link'],
-        MAP_COLORS.majorRoad,
-        scaleWidth(1.2, 13),
-      ),
-      createRoadLayer('highways', HIGHWAY_CLASSES, MAP_COLORS.highway, scaleWidth(2.4, 18)),
+      createFillLayer('country', MAP_COLORS.land),
+      createLineLayer('country', MAP_COLORS.highway, 0.6),
+      createFillLayer('park', MAP_COLORS.park),
+      createFillLayer('water', MAP_COLORS.water),
+      createLineLayer('minorRoad', MAP_COLORS.minorRoad, scaleWidth(0.9, 9)),
+      createLineLayer('majorRoad', MAP_COLORS.majorRoad, scaleWidth(1.2, 13)),
+      createLineLayer('highway', MAP_COLORS.highway, scaleWidth(2.4, 18)),
       {
         id: TRAFFIC_LAYER_ID,
         type: 'line',
         source: 'base',
-        filter: matchLayer('traffic'),
+        filter: matchKind('traffic'),
         layout: { ...ROUND_LINE, visibility: 'none' },
         paint: { 'line-color': ['get', 'color'], 'line-width': scaleWidth(2.8, 8) },
       },
@@ -94,7 +83,7 @@ export function createPreviewStyle(baseMap: FeatureCollection): StyleSpecificati
         type: 'symbol',
         source: 'base',
         minzoom: 13,
-        filter: matchLayer('road_label', ['primary', 'secondary', 'tertiary']),
+        filter: matchKind('roadLabel'),
         layout: {
           'symbol-placement': 'line',
           'text-field': ['get', 'name'],
@@ -109,9 +98,9 @@ export function createPreviewStyle(baseMap: FeatureCollection): StyleSpecificati
         type: 'symbol',
         source: 'base',
         minzoom: 9,
-        filter: ['all', matchLayer('place_label'), ['!=', ['get', 'type'], 'city']],
+        filter: matchKind('placeLabel'),
         layout: {
-          'symbol-sort-key': ['get', 'localrank'],
+          'symbol-sort-key': ['get', 'rank'],
           'text-field': ['upcase', ['get', 'name']],
           'text-font': [fontFamilies.medium],
           'text-size': 9.5,

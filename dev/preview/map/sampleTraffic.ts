@@ -3,8 +3,6 @@ import type { Feature, Position } from 'geojson';
 import { TRAFFIC_COLORS } from '@/constants/mapStyle';
 import { measureDistanceM } from '@/lib/geo';
 
-export const HIGHWAY_CLASSES = ['motorway', 'trunk'];
-
 const CONGESTION_CENTERS = [
   { lat: 41.8756, lng: -87.6455 },
   { lat: 41.9135, lng: -87.6655 },
@@ -20,7 +18,7 @@ function getTrafficColor([lng, lat]: Position): string {
 }
 
 function getHighwayLines({ geometry, properties }: Feature): Position[][] {
-  if (properties?.layer !== 'road' || !HIGHWAY_CLASSES.includes(properties.class)) return [];
+  if (properties?.kind !== 'highway') return [];
   if (geometry.type === 'MultiLineString') return geometry.coordinates;
   return geometry.type === 'LineString' ? [geometry.coordinates] : [];
 }
@@ -30,7 +28,7 @@ export function createSampleTraffic(features: Feature[]): Feature[] {
   return features.flatMap(getHighwayLines).flatMap((line) =>
     line.slice(1).map((end, index) => ({
       type: 'Feature',
-      properties: { layer: 'traffic', color: getTrafficColor(end) },
+      properties: { kind: 'traffic', color: getTrafficColor(end) },
       geometry: { type: 'LineString', coordinates: [line[index], end] },
     })),
   );

@@ -58,7 +58,11 @@ export function ActiveDrive(): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <DriveMap motion={drive.motion} incidents={drive.incidents.incidents} nextIncident={drive.nextIncident?.incident} />
+      <DriveMap
+        motion={drive.motion}
+        incidents={drive.incidents.incidents}
+        nextIncident={drive.nextIncident?.incident}
+      />
       <StatusBarScrim />
       <View style={[styles.overlay, { top: insets.top + spacing.sm }]}>
         <AheadCard {...drive} />

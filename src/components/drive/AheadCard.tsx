@@ -32,7 +32,12 @@ function NextIncident({ incident, distanceM }: IncidentAhead): ReactElement {
         </View>
       </View>
       {!!incident.note && (
-        <Text variant="paragraph" color={colors.textSecondary} numberOfLines={2} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+        <Text
+          variant="paragraph"
+          color={colors.textSecondary}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
           {incident.note}
         </Text>
       )}
@@ -56,7 +61,12 @@ function WarningList({ warnings }: { warnings: WeatherWarning[] }): ReactElement
       {warnings.map(({ key, icon, color, label }) => (
         <View key={key} style={styles.warning}>
           <Icon name={icon} size={20} color={color} />
-          <Text weight="semiBold" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.warningLabel}>
+          <Text
+            weight="semiBold"
+            color={color}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={styles.warningLabel}
+          >
             {label}
           </Text>
         </View>

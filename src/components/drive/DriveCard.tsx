@@ -9,7 +9,9 @@ function CountdownBar({ durationMs }: { durationMs: number }): ReactElement {
   const remainingRatio = useSharedValue(1);
   useEffect(() => {
     // The bar is information, not decoration: skipping its animation would show that no time is left.
-    remainingRatio.set(withTiming(0, { duration: durationMs, easing: Easing.linear, reduceMotion: ReduceMotion.Never }));
+    remainingRatio.set(
+      withTiming(0, { duration: durationMs, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
+    );
   }, [remainingRatio, durationMs]);
   const barStyle = useAnimatedStyle(() => ({ width: `${remainingRatio.get() * 100}%` }));
 
@@ -36,7 +38,13 @@ export function DriveCard({ countdownMs, children }: DriveCardProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  card: { ...FLOATING_STYLE, gap: spacing.md, padding: spacing.lg, borderRadius: radii.sheet, backgroundColor: colors.navigationBar },
+  card: {
+    ...FLOATING_STYLE,
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.navigationBar,
+  },
   track: { borderRadius: radii.pill, backgroundColor: colors.surfaceSelected },
   bar: { height: 4, borderRadius: radii.pill, backgroundColor: colors.accent },
 });

@@ -18,8 +18,21 @@ export function DriveControls({ canReport, onReport }: DriveControlsProps): Reac
 
   return (
     <View style={styles.row}>
-      <MapButton icon="close" label="End drive" size={sizes.driveTouchTarget} color={colors.textPrimary} onPress={closeScreen} />
-      <Button size="large" icon="map-marker-plus" label="Report" disabled={!canReport} onPress={onReport} style={styles.reportButton} />
+      <MapButton
+        icon="close"
+        label="End drive"
+        size={sizes.driveTouchTarget}
+        color={colors.textPrimary}
+        onPress={closeScreen}
+      />
+      <Button
+        size="large"
+        icon="map-marker-plus"
+        label="Report"
+        disabled={!canReport}
+        onPress={onReport}
+        style={styles.reportButton}
+      />
       <MapButton
         icon={isSpeechEnabled ? 'volume-high' : 'volume-off'}
         label={isSpeechEnabled ? 'Mute' : 'Unmute'}

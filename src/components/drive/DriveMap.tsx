@@ -10,7 +10,12 @@ import { LOOK_AHEAD_DISTANCE_M } from '@/lib/drive/incidentsAhead';
 import type { Motion } from '@/lib/drive/motion';
 import { measureDistanceM } from '@/lib/geo';
 import { clusterIncidents } from '@/lib/map/clusters';
-import { createClusterMarker, createPendingMarker, createSelectedMarker, MAX_MARKER_COUNT } from '@/lib/map/incidentMarkers';
+import {
+  createClusterMarker,
+  createPendingMarker,
+  createSelectedMarker,
+  MAX_MARKER_COUNT,
+} from '@/lib/map/incidentMarkers';
 import { useLayer } from '@/lib/stores/layers';
 import { usePendingMarkers } from '@/lib/stores/reportQueue';
 import { useMapCenter } from '@/lib/stores/viewport';
@@ -30,7 +35,10 @@ interface DriveMapProps {
 export function DriveMap({ motion, incidents, nextIncident }: DriveMapProps): ReactElement {
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
-  const padding = { top: windowHeight * TOP_PADDING_RATIO, bottom: insets.bottom + spacing.md + sizes.driveTouchTarget };
+  const padding = {
+    top: windowHeight * TOP_PADDING_RATIO,
+    bottom: insets.bottom + spacing.md + sizes.driveTouchTarget,
+  };
 
   const mapCenter = useMapCenter();
   const { lat, lng } = motion ?? mapCenter;
@@ -61,7 +69,11 @@ export function DriveMap({ motion, incidents, nextIncident }: DriveMapProps): Re
       {motion && (
         <View style={[styles.vehicleArea, padding]}>
           <View style={styles.vehicle}>
-            <Icon name={motion.headingDeg === null ? 'circle-medium' : 'navigation'} size={26} color={colors.onAccent} />
+            <Icon
+              name={motion.headingDeg === null ? 'circle-medium' : 'navigation'}
+              size={26}
+              color={colors.onAccent}
+            />
           </View>
         </View>
       )}

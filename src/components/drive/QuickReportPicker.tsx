@@ -49,7 +49,11 @@ export function QuickReportPicker({ onSelect, onCancel }: QuickReportPickerProps
             }}
           />
         ))}
-        <PickerTile icon={<Icon name="close" size={ICON_SIZE} color={colors.textSecondary} />} label="Cancel" onPress={onCancel} />
+        <PickerTile
+          icon={<Icon name="close" size={ICON_SIZE} color={colors.textSecondary} />}
+          label="Cancel"
+          onPress={onCancel}
+        />
       </View>
     </DriveCard>
   );

@@ -11,7 +11,11 @@ import { DriveCardHeader } from './DriveCardHeader';
 export function UndoReportCard({ type, onUndo }: { type: ReportType; onUndo: () => void }): ReactElement {
   return (
     <DriveCard countdownMs={UNDO_DURATION_MS}>
-      <DriveCardHeader leading={<IncidentIcon type={type} size={56} />} title={INCIDENT_TYPE_STYLES[type].label} detail="Posting your report" />
+      <DriveCardHeader
+        leading={<IncidentIcon type={type} size={56} />}
+        title={INCIDENT_TYPE_STYLES[type].label}
+        detail="Posting your report"
+      />
       <Button size="large" variant="secondary" icon="undo" label="Undo" onPress={onUndo} />
     </DriveCard>
   );

@@ -40,11 +40,24 @@ export function VotePromptCard({ incident, reason, onClose }: VotePrompt & { onC
       />
       <View style={styles.buttons}>
         {reason === 'passed' ? (
-          <Button size="large" variant="secondary" icon="thumb-down-outline" label="Dismiss" onPress={() => castVote('dismiss')} style={styles.button} />
+          <Button
+            size="large"
+            variant="secondary"
+            icon="thumb-down-outline"
+            label="Dismiss"
+            onPress={() => castVote('dismiss')}
+            style={styles.button}
+          />
         ) : (
           <Button size="large" variant="secondary" label="Close" onPress={onClose} style={styles.button} />
         )}
-        <Button size="large" icon="thumb-up" label="Confirm" onPress={() => castVote('confirm')} style={styles.button} />
+        <Button
+          size="large"
+          icon="thumb-up"
+          label="Confirm"
+          onPress={() => castVote('confirm')}
+          style={styles.button}
+        />
       </View>
     </DriveCard>
   );

@@ -31,8 +31,9 @@ export function MapScreen(): ReactElement {
   const mapLoad = useMapLoad();
 
   const viewport = useViewportStore((state) => state.viewport);
-  const incidents = useViewportIncidents(useLayer('incidents').isOn && viewport ? viewport.bbox : null);
-  const radar = useRadar(useLayer('radar').isOn);
+  const bbox = viewport?.bbox ?? null;
+  const incidents = useViewportIncidents(useLayer('incidents').isOn ? bbox : null);
+  const radar = useRadar(useLayer('radar').isOn ? bbox : null);
   const roadConditions = useRoadConditions(useLayer('roadConditions').isOn ? viewport : null);
 
   const panelKind = useMapPanelStore((state) => state.panel?.kind);

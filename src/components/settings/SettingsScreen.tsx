@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { DriveSettingsGroup } from '@/components/drive/DriveSettingsGroup';
 import { ListGroup, ListRow, ScrollScreen, Section, SegmentedControl, SwitchRow, Text } from '@/components/ui';
 import { MAP_LAYER_STYLES, MAP_LAYERS } from '@/constants/mapLayers';
 import { colors } from '@/constants/theme';
@@ -36,6 +37,7 @@ export function SettingsScreen(): ReactElement {
           );
         })}
       </ListGroup>
+      <DriveSettingsGroup />
       <ListGroup title="Privacy" footer="Ambermile keeps no history of where you go or what you search for.">
         <ClearCacheRow />
       </ListGroup>

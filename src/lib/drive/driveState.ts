@@ -49,7 +49,9 @@ export function advanceDrive(state: DriveState, { motion, incidents, warnings, u
   );
   const passedIncidents = incidents.filter(
     (incident) =>
-      state.announcedIds.includes(incident.id) && !state.passedIds.includes(incident.id) && hasJustPassed(motion, incident),
+      state.announcedIds.includes(incident.id) &&
+      !state.passedIds.includes(incident.id) &&
+      hasJustPassed(motion, incident),
   );
   const newWarnings = warnings.filter(
     ({ key }) => motion.timestampMs - (state.warningTimesMs[key] ?? -Infinity) > WARNING_COOLDOWN_MS,
@@ -61,7 +63,10 @@ export function advanceDrive(state: DriveState, { motion, incidents, warnings, u
     state: {
       announcedIds: [...state.announcedIds, ...dueIncidents.map(({ incident }) => incident.id)],
       passedIds: [...state.passedIds, ...passedIncidents.map(({ id }) => id)],
-      warningTimesMs: { ...state.warningTimesMs, ...Object.fromEntries(warnings.map(({ key }) => [key, motion.timestampMs])) },
+      warningTimesMs: {
+        ...state.warningTimesMs,
+        ...Object.fromEntries(warnings.map(({ key }) => [key, motion.timestampMs])),
+      },
     },
     utterances: [...incidentUtterances, ...newWarnings.map(({ utterance }) => utterance)],
     passedIncidents,

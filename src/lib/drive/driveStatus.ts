@@ -14,7 +14,11 @@ interface DriveStatus {
 }
 
 /** Explains why no incident is shown ahead. Only a current, complete answer counts as nothing reported. */
-export function describeDriveStatus({ motion, hasSignal, incidents }: Drive, units: UnitSystem, now: Date): DriveStatus {
+export function describeDriveStatus(
+  { motion, hasSignal, incidents }: Drive,
+  units: UnitSystem,
+  now: Date,
+): DriveStatus {
   const { status, isComplete, isProviderDataStale, receivedAtMs } = incidents;
   const savedDetail = receivedAtMs > 0 ? `Reports updated ${formatAge(receivedAtMs, now)}` : 'No saved reports here';
 
@@ -34,7 +38,12 @@ export function describeDriveStatus({ motion, hasSignal, incidents }: Drive, uni
     return { icon: 'steering', tone: 'accent', title: 'Ready to drive', detail: 'Warnings start as you move' };
   }
   if (!isComplete || isProviderDataStale) {
-    return { icon: 'alert-outline', tone: 'caution', title: 'Watching the road', detail: 'Some reports may be missing' };
+    return {
+      icon: 'alert-outline',
+      tone: 'caution',
+      title: 'Watching the road',
+      detail: 'Some reports may be missing',
+    };
   }
   const detail = `In the next ${formatDistance(LOOK_AHEAD_DISTANCE_M, units)}`;
   return { icon: 'check-bold', tone: 'good', title: 'Nothing reported', detail };

@@ -10,7 +10,9 @@ const VIEWPORT_SIZES = [
 export const DRIVE_GRID_STEP_DEG = 0.01;
 
 export function getDriveViewports(position: Coordinate): BoundingBox[] {
-  return VIEWPORT_SIZES.map(({ gridStepDeg, radiusM }) => getBoundingBoxAround(roundCoordinate(position, gridStepDeg), radiusM));
+  return VIEWPORT_SIZES.map(({ gridStepDeg, radiusM }) =>
+    getBoundingBoxAround(roundCoordinate(position, gridStepDeg), radiusM),
+  );
 }
 
 /** Returns the widest of `viewports` whose `bbox` parameter is not in `cappedParameters`, else the narrowest. */

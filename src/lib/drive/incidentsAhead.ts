@@ -37,7 +37,11 @@ function isAhead(motion: Motion, target: Coordinate, corridorFactor: number): bo
 }
 
 /** Returns the incidents in the corridor in front of the vehicle, nearest first. */
-export function findIncidentsAhead(motion: Motion, incidents: IncidentSummary[], announcedIds: string[]): IncidentAhead[] {
+export function findIncidentsAhead(
+  motion: Motion,
+  incidents: IncidentSummary[],
+  announcedIds: string[],
+): IncidentAhead[] {
   return incidents
     .filter((incident) => isAhead(motion, incident, announcedIds.includes(incident.id) ? ANNOUNCED_CORRIDOR_FACTOR : 1))
     .map((incident) => ({ incident, distanceM: measureDistanceM(motion, incident) }))

@@ -53,7 +53,8 @@ export function useQuickReport(onDuplicate: (existingId: string, type: ReportTyp
 
   return {
     draft,
-    schedule: (type, { lat, lng }) => holdDraft({ type, lat, lng, deviceLat: lat, deviceLng: lng, isMarkerMoved: false }),
+    schedule: (type, { lat, lng }) =>
+      holdDraft({ type, lat, lng, deviceLat: lat, deviceLng: lng, isMarkerMoved: false }),
     undo: () => holdDraft(null),
   };
 }

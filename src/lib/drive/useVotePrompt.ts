@@ -27,7 +27,8 @@ export function useVotePrompt(): VotePromptControls {
   return {
     prompt,
     promptAfterPassing: (incident) => {
-      const canVote = isOnline && !!displayName && incident.source === 'community' && incident.reporterName !== displayName;
+      const canVote =
+        isOnline && !!displayName && incident.source === 'community' && incident.reporterName !== displayName;
       if (isEnabled && canVote) setPrompt({ incident, reason: 'passed' });
     },
     promptForDuplicate: (id, type) => setPrompt({ incident: { id, type }, reason: 'duplicate' }),

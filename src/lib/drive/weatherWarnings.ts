@@ -58,7 +58,10 @@ function createRatingWarning(forecast: DrivingForecast): WeatherWarning {
 }
 
 /** Returns the warnings that apply at `position`, alerts first. */
-export function findWeatherWarnings(position: Coordinate, { alerts, cells, forecast }: NearbyWeather): WeatherWarning[] {
+export function findWeatherWarnings(
+  position: Coordinate,
+  { alerts, cells, forecast }: NearbyWeather,
+): WeatherWarning[] {
   const cell = cells.find((candidate) => containsCoordinate(getCellBoundingBox(candidate), position));
   return [
     ...alerts.filter(({ area }) => !area || isInMultiPolygon(position, area.coordinates)).map(createAlertWarning),

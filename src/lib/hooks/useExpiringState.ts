@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 
 /** State that returns to null `durationMs` after it was last set. */
-export function useExpiringState<Value extends object>(durationMs: number): [Value | null, (value: Value | null) => void] {
+export function useExpiringState<Value extends object>(
+  durationMs: number,
+): [Value | null, (value: Value | null) => void] {
   const [value, setValue] = useState<Value | null>(null);
 
   useEffect(() => {

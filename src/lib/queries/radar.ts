@@ -1,9 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { differenceInSeconds } from 'date-fns';
 import { useIsFocused } from 'expo-router';
 
 import type { RadarFrame } from '@/lib/api/generated';
 import { listRadarFramesOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { formatBoundingBox, measureWidthDeg, wrapBoundingBox, type BoundingBox } from '@/lib/geo';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 import { useNow } from '@/lib/hooks/useNow';
 
@@ -11,6 +12,8 @@ import { getLoadStatus, type LoadStatus } from './remoteData';
 
 const REFRESH_INTERVAL_MS = 2 * 60_000;
 const MAX_CURRENT_AGE_S = 20 * 60;
+/** The box only selects a radar domain, so a coarse one saves a request on most pans. */
+const BBOX_STEP_DEG = 5;
 const NO_FRAMES: RadarFrame[] = [];
 
 export interface Radar {
@@ -26,17 +29,28 @@ export function getRadarTileUrl(apiUrl: string, frame: RadarFrame): string {
   return `${apiUrl}/radar/tiles/${encodeURIComponent(frame.id)}/{z}/{x}/{y}`;
 }
 
-export function useRadar(isEnabled: boolean): Radar {
+function roundOutward(bbox: BoundingBox): BoundingBox {
+  const roundDown = (degrees: number): number => Math.floor(degrees / BBOX_STEP_DEG) * BBOX_STEP_DEG;
+  return wrapBoundingBox({
+    west: roundDown(bbox.west),
+    south: roundDown(bbox.south),
+    east: roundDown(bbox.west + measureWidthDeg(bbox)) + BBOX_STEP_DEG,
+    north: roundDown(bbox.north) + BBOX_STEP_DEG,
+  });
+}
+
+export function useRadar(bbox: BoundingBox | null): Radar {
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const now = useNow();
   const result = useQuery({
-    ...listRadarFramesOptions(),
-    enabled: isEnabled && isFocused,
+    ...listRadarFramesOptions({ query: { bbox: bbox ? formatBoundingBox(roundOutward(bbox)) : undefined } }),
+    enabled: bbox !== null && isFocused,
+    placeholderData: keepPreviousData,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
 
-  const frames = (isEnabled && result.data?.frames) || NO_FRAMES;
+  const frames = (bbox && result.data?.frames) || NO_FRAMES;
   const newestFrame = frames.at(-1);
   const isStale = newestFrame !== undefined && differenceInSeconds(now, newestFrame.observedAt) > MAX_CURRENT_AGE_S;
   return {

@@ -7,7 +7,7 @@ export const FLOATING_STYLE: ViewStyle = {
   borderRadius: radii.pill,
   borderWidth: 1,
   borderColor: colors.border,
-  backgroundColor: colors.surfaceFloating,
+  backgroundColor: colors.surface,
   boxShadow: shadows.floating,
 };
 
