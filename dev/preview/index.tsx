@@ -8,7 +8,6 @@ import { Root } from '@/Root';
 import { createFakeServices } from '../fakes';
 import { replayTrackInDriveMode, SAMPLE_DRIVE_TRACK } from '../fakes/driveTrack';
 import { PreviewMap } from './map/PreviewMap';
-import './preview.css';
 
 // In a browser, social sign-in ends in a pop-up window, which has to pass its result back.
 maybeCompleteAuthSession();
