@@ -1,5 +1,7 @@
 //! The TOML file that `FEEDS_FILE` names. No error message repeats a URL or a header value.
 
+#[cfg(test)]
+mod tests;
 mod url_template;
 
 use std::collections::BTreeMap;

@@ -58,7 +58,7 @@ impl FromStr for UrlTemplate {
         let url = Url::parse(&example).ok().filter(|url| matches!(url.scheme(), "file" | "s3" | "http" | "https"));
         let url = url.context("url must be an absolute file:, s3:, http: or https: URL")?;
         ensure!(
-            url.scheme() != "file" || !url.has_host(),
+            url.scheme() != "file" || (template.starts_with("file:/") && !url.has_host()),
             "a file: url needs an absolute path, as in file:///srv/feeds"
         );
         let authority = template.split('/').nth(2).unwrap_or_default();

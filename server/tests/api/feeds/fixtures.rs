@@ -1,4 +1,5 @@
 use std::io::Write;
+use std::time::{Duration, Instant};
 
 use ambermile_dev::database::TemporaryDatabase;
 use ambermile_server::feeds;
@@ -9,12 +10,15 @@ use flate2::write::GzEncoder;
 use serde_json::{Value, json};
 use tempfile::TempDir;
 
+use crate::support::TestApp;
 use crate::support::feed_server::{FeedServer, build_feed_toml};
 use crate::support::process::{ServerProcess, build_server_command};
-use crate::support::{TestApp, wait_until};
 
 pub const FEED_ID: &str = "roads";
 pub const FEED_PATH: &str = "/roads";
+/// Longer than `wait_until` allows, because an unoptimised build is slow on a 106 MB feed.
+const REFRESH_TIMEOUT: Duration = Duration::from_mins(10);
+const POLL_INTERVAL: Duration = Duration::from_millis(100);
 
 /// An app with one feed, which `server` publishes at `FEED_PATH`.
 pub struct TestFeed {
@@ -68,9 +72,15 @@ impl FeedProcess {
     }
 
     pub async fn wait_for_first_refresh(&self) -> FeedHealth {
-        let get_health = async || self.process.get("/health").await.parse_body::<Health>().feeds.remove(0);
-        wait_until("the feed is refreshed", async || get_health().await.state != FeedState::Pending).await;
-        get_health().await
+        let deadline = Instant::now() + REFRESH_TIMEOUT;
+        loop {
+            let health = self.process.get("/health").await.parse_body::<Health>().feeds.remove(0);
+            if health.state != FeedState::Pending {
+                return health;
+            }
+            assert!(Instant::now() < deadline, "the feed is still pending: {}", self.process.read_log());
+            tokio::time::sleep(POLL_INTERVAL).await;
+        }
     }
 }
 

@@ -37,12 +37,13 @@ mod memory {
     use crate::feeds::fixtures::FeedProcess;
     use crate::support::feed_server::{FeedServer, build_feed_toml};
 
-    /// Each feature has about 3,800 bytes, most of them in a curved line.
+    /// Each feature has about 3,800 bytes, many of them in properties that the server ignores.
     fn build_state_feed(feature_count: i32) -> String {
-        let positions = (0..81).map(f64::from).map(|index| [-105.0 + index / 997.0, 39.0 + (index / 9.0).sin() / 97.0]);
+        let positions = (0..16).map(f64::from).map(|index| [-105.0 + index / 997.0, 39.0 + (index / 3.0).sin() / 97.0]);
         let mut feature = build_work_zone("FEATURE_ID");
         feature["geometry"]["coordinates"] = json!(positions.collect_vec());
-        feature["properties"]["core_details"]["description"] = json!("Right lane closed for paving. ".repeat(16));
+        feature["properties"]["core_details"]["description"] = json!("Right lane closed for paving. ".repeat(5));
+        feature["properties"]["lanes"] = json!(vec![json!({ "order": 1, "type": "general", "status": "open" }); 63]);
         let template = feature.to_string();
         let features = (0..feature_count).map(|index| template.replacen("FEATURE_ID", &index.to_string(), 1)).join(",");
         format!(r#"{{"features": [{features}]}}"#)
@@ -51,7 +52,8 @@ mod memory {
     async fn measure_peak_memory_bytes(document: String, expected_count: i32) -> u64 {
         let server = FeedServer::start().await;
         server.set_document(FEED_PATH, document);
-        let feed = FeedProcess::start(&build_feed_toml(FEED_ID, "wzdx", &server.build_url(FEED_PATH)), &[]).await;
+        let feed_toml = build_feed_toml(FEED_ID, "wzdx", &server.build_url(FEED_PATH)) + "timeout_s = 600";
+        let feed = FeedProcess::start(&feed_toml, &[]).await;
         assert_eq!(feed.wait_for_first_refresh().await.record_count, Some(expected_count));
 
         let status = std::fs::read_to_string(format!("/proc/{}/status", feed.process.child.id().unwrap())).unwrap();

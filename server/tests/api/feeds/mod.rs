@@ -1,6 +1,6 @@
 mod check_feed;
 mod faults;
-mod fixtures;
+pub mod fixtures;
 mod health;
 mod jobs;
 mod large_feed;

@@ -1,6 +1,8 @@
 //! What the WZDx, Open511 and DATEX II parsers share.
 
 pub(super) mod geometry;
+#[cfg(test)]
+pub(super) mod test_support;
 pub(super) mod text;
 pub(super) mod time;
 
