@@ -57,7 +57,7 @@ impl<'a> Terms<'a> {
         find_incident_type(&own_terms).or_else(|| find_incident_type(&self.causes)).unwrap_or(IncidentType::Other)
     }
 
-    /// Returns lower-case phrases for a record without a comment, such as "roadworks" and "lane closures".
+    /// Returns lower-case phrases such as "roadworks" and "lane closures".
     pub fn list_labels(&self) -> Vec<String> {
         let terms: Vec<_> = chain(self.causes.last(), &self.subtypes).collect();
         if terms.is_empty() {

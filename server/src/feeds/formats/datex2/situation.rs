@@ -76,7 +76,7 @@ impl Situation {
             incident_type: primary_record.incident_type,
             position: location.position,
             line: location.line,
-            description: join_comments(&current_records).or_else(|| generate_description(&current_records)),
+            description: describe_records(&current_records),
             schedule: Schedule { periods },
         })
     }
@@ -117,22 +117,24 @@ fn read_public_comments(record: Node) -> Vec<String> {
         .collect()
 }
 
-fn join_comments(records: &[&SituationRecord]) -> Option<String> {
+/// The summary follows the comments, which are often absent, terse or in a language that the driver cannot read.
+fn describe_records(records: &[&SituationRecord]) -> Option<String> {
+    let summary = summarize_records(records);
     let mut text = String::new();
-    for comment in records.iter().flat_map(|record| &record.comments).unique() {
+    for sentence in records.iter().flat_map(|record| &record.comments).chain(&summary).unique() {
         let needs_full_stop = !text.is_empty() && !text.ends_with(['.', '!', '?', ':']);
         text += if needs_full_stop { ". " } else { " " };
-        text += comment;
+        text += sentence;
     }
     convert_to_plain_text(&text)
 }
 
 /// Returns text such as "Roadworks, lane closures (A-7)".
-fn generate_description(records: &[&SituationRecord]) -> Option<String> {
+fn summarize_records(records: &[&SituationRecord]) -> Option<String> {
     let mut text = records.iter().flat_map(|record| &record.labels).unique().join(", ");
     text.get_mut(..1)?.make_ascii_uppercase();
     if let Some(road_name) = records.iter().find_map(|record| record.road_name.as_ref()) {
         text += &format!(" ({road_name})");
     }
-    convert_to_plain_text(&text)
+    Some(text)
 }

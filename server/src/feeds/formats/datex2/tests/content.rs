@@ -15,7 +15,7 @@ fn parse_closure_for(vehicles: &str) -> ProviderRecord {
 }
 
 fn read_description(content: &str) -> String {
-    parse_record(Record { content, ..ROADWORKS }).description.unwrap()
+    parse_record(Record { class: "GenericSituationRecord", content, ..ROADWORKS }).description.unwrap()
 }
 
 #[test]
@@ -87,6 +87,13 @@ fn description_joins_distinct_comments() {
     let comments = ["Resurfacing", "Lights.|Expect delays.", "Resurfacing"].map(|text| build_comment("other", text));
 
     assert_eq!(read_description(&comments.concat()), "Resurfacing. Lights. Expect delays.");
+}
+
+#[test]
+fn description_ends_with_an_english_summary() {
+    let record = parse_record(Record { content: &build_comment("other", "Wegwerk"), ..ROADWORKS });
+
+    assert_eq!(record.description.unwrap(), "Wegwerk. Maintenance works");
 }
 
 #[test]
