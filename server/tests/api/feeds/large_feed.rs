@@ -43,7 +43,7 @@ mod memory {
         let mut feature = build_work_zone("FEATURE_ID");
         feature["geometry"]["coordinates"] = json!(positions.collect_vec());
         feature["properties"]["core_details"]["description"] = json!("Right lane closed for paving. ".repeat(5));
-        feature["properties"]["lanes"] = json!(vec![json!({ "order": 1, "type": "general", "status": "open" }); 63]);
+        feature["properties"]["lanes"] = json!(vec![json!({ "order": 1, "type": "general", "status": "open" }); 64]);
         let template = feature.to_string();
         let features = (0..feature_count).map(|index| template.replacen("FEATURE_ID", &index.to_string(), 1)).join(",");
         format!(r#"{{"features": [{features}]}}"#)
