@@ -123,6 +123,7 @@ impl Connection<'_> {
     async fn send_heartbeat(&mut self) -> anyhow::Result<()> {
         ensure!(self.unanswered_ping_count < MAX_UNANSWERED_PINGS, "{MAX_UNANSWERED_PINGS} pings were not answered");
         self.unanswered_ping_count += 1;
+        self.received_message_count = 0;
         self.send_message(Message::Ping(Bytes::new())).await?;
         self.send_text(LiveServerMessage::Heartbeat.to_text()).await
     }

@@ -135,3 +135,49 @@ pub fn check_edit_window(report: &incident::Model, now: DateTime<Utc>) -> ApiRes
     }
     Ok(())
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn confirm_extension_is_capped_at_48_hours() {
+        let created_at = DateTime::UNIX_EPOCH;
+        let position = Coordinate { lat: 0.0, lng: 0.0 };
+        let report = incident::Model {
+            last_confirmed_at: Some(created_at + TimeDelta::hours(47) + TimeDelta::minutes(45)),
+            ..incident::Model::new(IncidentSource::Community, IncidentType::Pothole, position, created_at)
+        };
+
+        assert_eq!(calculate_expiry(&report), created_at + TimeDelta::hours(48));
+    }
+
+    #[test]
+    fn note_length_counts_grapheme_clusters() {
+        let note = "👨‍👩‍👧‍👦".repeat(140);
+
+        assert_eq!(parse_note(&note).unwrap(), Some(note));
+    }
+
+    #[test]
+    fn note_is_trimmed_and_composed() {
+        assert_eq!(parse_note(" Cafe\u{301}\n").unwrap().as_deref(), Some("Caf\u{e9}"));
+    }
+
+    #[test]
+    fn note_keeps_line_breaks() {
+        assert_eq!(parse_note("a\nb").unwrap().as_deref(), Some("a\nb"));
+    }
+
+    #[test]
+    fn rejects_one_grapheme_over_the_byte_limit() {
+        let note = format!("x{}", "\u{301}".repeat(2500));
+
+        assert_eq!(parse_note(&note).unwrap_err().message, "note has 5001 bytes; the maximum is 5000");
+    }
+
+    #[test]
+    fn rejects_note_with_nul() {
+        assert_eq!(parse_note("a\0b").unwrap_err().message, "note contains a control character");
+    }
+}

@@ -57,3 +57,61 @@ fn add_to_count(row: &mut incident::Model, kind: VoteKind, amount: i32) {
         VoteKind::Dismiss => row.dismiss_count += amount,
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use std::collections::HashMap;
+
+    use chrono::TimeDelta;
+    use proptest::prelude::*;
+    use proptest::test_runner::RngSeed;
+
+    use super::*;
+    use crate::geometry::Coordinate;
+    use crate::incidents::schema::IncidentType;
+
+    fn generate_attempts() -> impl Strategy<Value = Vec<(Uuid, VoteKind)>> {
+        let kind = prop::sample::select(vec![VoteKind::Confirm, VoteKind::Dismiss]);
+        prop::collection::vec(((0..8u128).prop_map(Uuid::from_u128), kind), 0..50)
+    }
+
+    /// Applies one attempt a minute. Returns every state of the report, and the stored votes by voter.
+    fn replay_attempts(attempts: Vec<(Uuid, VoteKind)>) -> (Vec<incident::Model>, HashMap<Uuid, vote::Model>) {
+        let mut now = DateTime::UNIX_EPOCH;
+        let position = Coordinate { lat: 0.0, lng: 0.0 };
+        let mut states = vec![incident::Model::new(IncidentSource::Community, IncidentType::Accident, position, now)];
+        let mut votes: HashMap<Uuid, vote::Model> = HashMap::new();
+        for (user_id, kind) in attempts {
+            now += TimeDelta::minutes(1);
+            let (row, replaced_vote) = (states.last().unwrap(), votes.get(&user_id));
+            if replaced_vote.is_none_or(|vote| vote.kind != kind)
+                && let Ok(row) = apply_vote(row.clone(), row.status, kind, replaced_vote, now)
+            {
+                let is_switched = replaced_vote.is_some();
+                votes.insert(user_id, vote::Model { incident_id: row.id, user_id, kind, is_switched, created_at: now });
+                states.push(row);
+            }
+        }
+        (states, votes)
+    }
+
+    proptest! {
+        #![proptest_config(ProptestConfig { rng_seed: RngSeed::Fixed(1), ..ProptestConfig::default() })]
+
+        #[test]
+        fn counts_equal_the_stored_votes(attempts in generate_attempts()) {
+            let (states, votes) = replay_attempts(attempts);
+
+            let count_votes = |kind| votes.values().filter(|vote| vote.kind == kind).count() as i32;
+            prop_assert_eq!(states.last().unwrap().confirm_count, count_votes(VoteKind::Confirm));
+            prop_assert_eq!(states.last().unwrap().dismiss_count, count_votes(VoteKind::Dismiss));
+        }
+
+        #[test]
+        fn no_vote_shortens_the_expiry(attempts in generate_attempts()) {
+            let (states, _) = replay_attempts(attempts);
+
+            prop_assert!(states.is_sorted_by_key(|row| row.expires_at));
+        }
+    }
+}

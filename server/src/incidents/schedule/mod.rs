@@ -1,5 +1,8 @@
 //! When a provider incident is in effect. A schedule is stored as JSON, so a new field needs a default.
 
+#[cfg(test)]
+mod tests;
+
 use chrono::{DateTime, Datelike, NaiveDate, NaiveDateTime, NaiveTime, TimeDelta, TimeZone, Utc, Weekday};
 use chrono_tz::{GapInfo, Tz};
 use itertools::Itertools;
