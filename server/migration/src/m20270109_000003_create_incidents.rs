@@ -91,7 +91,7 @@ fn define_vote_table() -> TableCreateStatement {
         .take()
 }
 
-fn define_indexes() -> [IndexCreateStatement; 5] {
+fn define_indexes() -> [IndexCreateStatement; 6] {
     let is_active_report = Expr::col("source").eq("community").and(Expr::col("status").eq("active"));
     let has_feed = Expr::col("feed_id").is_not_null();
     [
@@ -99,6 +99,7 @@ fn define_indexes() -> [IndexCreateStatement; 5] {
         define_index("incident", &["reporter_id", "received_at"]),
         define_index("incident", &["type", "lat", "lng"]).and_where(is_active_report).take(),
         define_index("incident", &["feed_id", "status"]).and_where(has_feed).take(),
+        define_index("incident", &["received_at"]).and_where(Expr::col("status").eq("deleted")).take(),
         define_index("vote", &["user_id"]),
     ]
 }

@@ -106,11 +106,6 @@ pub async fn delete_user_content(
     Ok(IncidentChanges { stored_rows, deleted_ids })
 }
 
-/// The error for a request whose account was deleted after its token was checked.
-pub(super) fn create_deleted_account_error() -> ApiError {
-    ApiError::new(ErrorCode::Unauthorized, "the token's account was deleted")
-}
-
 fn select_own_reports(user_id: Uuid) -> Select<incident::Entity> {
     incident::Entity::find().filter(Column::ReporterId.eq(user_id)).filter(Column::Status.ne(IncidentStatus::Deleted))
 }

@@ -11,6 +11,8 @@ use crate::entity::incident;
 pub const PROVIDER_STALE_AGE: TimeDelta = TimeDelta::minutes(10);
 /// The age of a feed's last good download at which its incidents leave the map.
 const PROVIDER_MAX_AGE: TimeDelta = TimeDelta::hours(24);
+/// A later end is a feed's placeholder for "until further notice", such as 9999-12-31.
+const MAX_REMAINING_TIME: TimeDelta = TimeDelta::days(20 * 365);
 
 /// The last good download of each configured provider feed.
 #[derive(Default)]
@@ -60,7 +62,8 @@ pub fn evaluate_activity(row: &incident::Model, feeds: &FeedFreshness, now: Date
     let next_change = schedule.find_next_change(now);
     let valid_until = Some(next_change.map_or(usable_until, |time| time.min(usable_until)));
     if schedule.is_in_effect(now) {
-        Activity { status: IncidentStatus::Active, expires_at: next_change, valid_until }
+        let expires_at = next_change.filter(|&ends_at| ends_at - now <= MAX_REMAINING_TIME);
+        Activity { status: IncidentStatus::Active, expires_at, valid_until }
     } else {
         Activity { valid_until, ..expired }
     }

@@ -5,10 +5,10 @@ use sea_orm::sea_query::LockType;
 use sea_orm::{DatabaseTransaction, TransactionTrait};
 use uuid::Uuid;
 
-use super::account::create_deleted_account_error;
 use super::rules::report::{self, DUPLICATE_RADIUS_M, QUOTA_WINDOW};
 use super::schema::{CreateIncidentRequest, IncidentStatus, IncidentType, UpdateIncidentRequest};
 use super::{IncidentChanges, repository, rules};
+use crate::auth::create_deleted_account_error;
 use crate::entity::incident;
 use crate::error::ApiResult;
 use crate::geometry::BoundingBox;
@@ -71,7 +71,7 @@ pub(super) async fn edit_report(
     commit_update(state, transaction, row).await
 }
 
-/// Keeps the row, which the quota and the idempotency key still need.
+/// Keeps the row for the quota and the idempotency key, until the expiry job erases it.
 pub(super) async fn delete_report(state: &AppState, user_id: Uuid, id: Uuid) -> ApiResult<()> {
     let transaction = state.database.begin().await?;
     let row = lock_own_report(&transaction, user_id, id).await?;

@@ -3,10 +3,10 @@
 use sea_orm::{DbErr, SqlErr, TransactionTrait};
 use uuid::Uuid;
 
-use super::account::create_deleted_account_error;
 use super::reports::commit_update;
 use super::schema::VoteKind;
 use super::{repository, rules};
+use crate::auth::create_deleted_account_error;
 use crate::entity::{incident, vote};
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;

@@ -47,6 +47,14 @@ async fn recurring_work_expires_at_the_end_of_its_occurrence() {
 }
 
 #[tokio::test]
+async fn placeholder_end_date_means_until_further_notice() {
+    let ends_at = "9999-12-31T23:59:59-07:00".parse().unwrap();
+    let app = start_with_schedule(Schedule::from_interval(None, Some(ends_at))).await;
+
+    assert_eq!(app.list_incidents(WORLD_BBOX).await.incidents[0].expires_at, None);
+}
+
+#[tokio::test]
 async fn age_counts_from_the_start_of_the_work() {
     let starts_at = "2026-12-01T08:00:00Z".parse().unwrap();
     let app = start_with_schedule(Schedule::from_interval(Some(starts_at), None)).await;
