@@ -1,3 +1,5 @@
+import { UIManager } from 'react-native';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -15,6 +17,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActu
 
 // react-native-maps ships no mock. With its native module present, its real components render.
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({ __esModule: true, default: {} }));
+UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap';
 
 // Stores are module state, so they are tracked in order to be reset between tests.
 jest.mock('zustand', () => jest.requireActual('./trackedZustand'));

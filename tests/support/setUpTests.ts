@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
-import { AppState, UIManager } from 'react-native';
+import { AppState } from 'react-native';
 
 import { simulateNativeMap } from './map';
 import { resetStores } from './trackedZustand';
@@ -11,7 +11,6 @@ configure({ asyncUtilTimeout: 20_000 });
 process.env.no_proxy = '127.0.0.1';
 
 AppState.currentState = 'active';
-UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap';
 
 // Answers from the real server arrive at any time, so React cannot expect every update to happen inside act().
 const logError = console.error;
