@@ -9,7 +9,7 @@ use crate::key::Key;
 use crate::position::Position;
 
 /// Replaces a population that GeoNames does not know and gives as 0.
-const MIN_POPULATION: f32 = 200.0;
+const MIN_POPULATION: f32 = 400.0;
 
 static REGION_TABLE: LazyLock<String> = LazyLock::new(|| decompress_table(include_bytes!("../../data/regions.tsv.gz")));
 static TOWN_TABLE: LazyLock<String> = LazyLock::new(|| decompress_table(include_bytes!("../../data/towns.tsv.gz")));

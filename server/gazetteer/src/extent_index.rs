@@ -5,7 +5,7 @@ use std::sync::LazyLock;
 use rstar::{AABB, PointDistance, RTree, RTreeObject};
 
 use crate::dataset::{TOWNS, Town};
-use crate::position::Position;
+use crate::position::{Position, Vector};
 
 /// The density of a sprawling city such as Houston, so that most towns fit inside their circle.
 const POPULATION_PER_KM2: f32 = 1400.0;
@@ -46,17 +46,18 @@ impl Extent {
 }
 
 impl RTreeObject for Extent {
-    type Envelope = AABB<[f32; 3]>;
+    type Envelope = AABB<Vector>;
 
     fn envelope(&self) -> Self::Envelope {
-        let offset_center = |offset_km: f32| self.center.0.map(|component| component + offset_km);
+        let (x, y, z) = self.center.0;
+        let offset_center = |offset_km: f32| (x + offset_km, y + offset_km, z + offset_km);
         AABB::from_corners(offset_center(-self.radius_km), offset_center(self.radius_km))
     }
 }
 
 impl PointDistance for Extent {
     /// Returns the squared distance to the edge of the circle, or 0 inside it.
-    fn distance_2(&self, point: &[f32; 3]) -> f32 {
+    fn distance_2(&self, point: &Vector) -> f32 {
         (self.center.measure_chord_km(Position(*point)) - self.radius_km).max(0.0).powi(2)
     }
 }

@@ -6,8 +6,8 @@ use crate::position::Position;
 use crate::ranking::compute_base_score;
 
 pub const TIER_COUNT: usize = 6;
-/// The lowest base score of each tier. The first holds the names of towns of 200,000 people or more; the last, those
-/// of villages under 400 and most alternate names.
+/// The lowest base score of each tier. The first holds the names of towns of 200,000 people or more; the last, only
+/// alternate names.
 const TIER_MIN_SCORES: [f32; TIER_COUNT] = [5.3, 4.4, 3.8, 3.2, 2.6, f32::NEG_INFINITY];
 
 /// Every name, in tiers of descending base score. A short prefix matches thousands of villages; once the large towns
@@ -59,11 +59,12 @@ impl Tier {
         PrefixRange::new(&self.entries, prefix)
     }
 
-    /// Returns the non-empty ranges of the prefixes that are at most one edit away from `prefix`.
-    pub fn find_typo_ranges(&self, prefix: Key) -> Vec<PrefixRange<'_>> {
+    /// Returns the non-empty ranges of the prefixes that are at most one edit away from `prefix` and share its first
+    /// `fixed_length` bytes.
+    pub fn find_typo_ranges(&self, prefix: Key, fixed_length: usize) -> Vec<PrefixRange<'_>> {
         let mut ranges = Vec::new();
-        let mut before_typo = self.find_prefix_range(Key::default());
-        let mut remainder = prefix.as_bytes();
+        let (fixed_bytes, mut remainder) = prefix.as_bytes().split_at(fixed_length);
+        let mut before_typo = self.find_prefix_range(Key::default().with_suffix(fixed_bytes));
         while let [typed_letter, after_letter @ ..] = remainder
             && !before_typo.entries.is_empty()
         {

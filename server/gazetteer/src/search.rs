@@ -5,6 +5,8 @@ use crate::{Position, Town};
 
 /// A shorter name is one edit away from too many others.
 const MIN_TYPO_NAME_LENGTH: usize = 5;
+/// A typo in the first letter is the slowest to find, so only towns of 25,000 people or more allow one.
+const FIRST_LETTER_TYPO_TIER_COUNT: usize = 2;
 
 /// Returns up to 5 towns for `query`, best first. Towns near `origin` rank higher.
 pub fn search_towns(query: &str, origin: Option<Position>) -> Vec<&'static Town> {
@@ -36,8 +38,9 @@ fn add_literal_matches(ranking: &mut Ranking, interpretations: &[Interpretation]
 fn add_typo_matches(ranking: &mut Ranking, interpretations: &[Interpretation], tiers: &[Tier]) {
     ranking.start_typo_matches();
     for interpretation in interpretations.iter().filter(can_have_typo) {
-        for tier in tiers {
-            for range in tier.find_typo_ranges(interpretation.name) {
+        for (tier_index, tier) in tiers.iter().enumerate() {
+            let fixed_length = if tier_index < FIRST_LETTER_TYPO_TIER_COUNT { 0 } else { 1 };
+            for range in tier.find_typo_ranges(interpretation.name, fixed_length) {
                 let (exact_entries, longer_entries) = range.split_exact_matches();
                 add_exact_entries(ranking, interpretation, exact_entries);
                 add_longer_entries(ranking, interpretation, longer_entries, tier);
