@@ -9,10 +9,12 @@ use super::message::AlertMessage;
 use super::schema::AlertArea;
 use crate::coverage;
 
-/// About 10 KB of JSON.
+/// About 8 KB of JSON.
 const MAX_POSITION_COUNT: usize = 500;
 const INITIAL_TOLERANCE_DEG: f64 = 0.002;
 const TOLERANCE_GROWTH_FACTOR: f64 = 1.5;
+/// About 5 km². A smaller hole is a gap between the rounded boundaries of adjacent zones.
+const MIN_HOLE_AREA_DEG2: f64 = 0.0005;
 
 /// One feed's zone boundaries, by UGC code.
 #[derive(Debug, Serialize, Deserialize)]
@@ -43,7 +45,7 @@ pub(super) fn build_alert_area(shapes: &[&MultiPolygon]) -> Option<AlertArea> {
     let repaired_shapes: Vec<MultiPolygon> = shapes.iter().map(|shape| shape.union(&MultiPolygon::empty())).collect();
     let merged_shape = unary_union(&repaired_shapes);
 
-    let mut outline = merged_shape.clone();
+    let mut outline = remove_small_rings(&merged_shape, 0.0);
     let mut tolerance_deg = INITIAL_TOLERANCE_DEG;
     while outline.coords_count() > MAX_POSITION_COUNT {
         outline = remove_small_rings(&merged_shape, 4.0 * tolerance_deg.powi(2)).simplify(tolerance_deg);
@@ -56,12 +58,14 @@ pub(super) fn build_alert_area(shapes: &[&MultiPolygon]) -> Option<AlertArea> {
 
 /// Removes the islands and holes under `min_area_deg2`, which simplification alone would keep as triangles.
 fn remove_small_rings(shape: &MultiPolygon, min_area_deg2: f64) -> MultiPolygon {
-    let is_large = |ring: &LineString| Polygon::new(ring.clone(), Vec::new()).unsigned_area() >= min_area_deg2;
+    let measure_area = |ring: &LineString| Polygon::new(ring.clone(), Vec::new()).unsigned_area();
+    let min_hole_area_deg2 = min_area_deg2.max(MIN_HOLE_AREA_DEG2);
     let remove_small_holes = |polygon: &Polygon| {
-        let holes = polygon.interiors().iter().filter(|hole| is_large(hole)).cloned().collect();
+        let holes =
+            polygon.interiors().iter().filter(|hole| measure_area(hole) >= min_hole_area_deg2).cloned().collect();
         Polygon::new(polygon.exterior().clone(), holes)
     };
-    shape.iter().filter(|polygon| is_large(polygon.exterior())).map(remove_small_holes).collect()
+    shape.iter().filter(|polygon| measure_area(polygon.exterior()) >= min_area_deg2).map(remove_small_holes).collect()
 }
 
 fn round_ring(ring: &LineString) -> Vec<[f64; 2]> {

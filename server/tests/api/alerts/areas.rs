@@ -152,3 +152,16 @@ async fn simplifies_area_to_500_positions() {
 
     assert!((200..=500).contains(&position_count), "{position_count}");
 }
+
+#[tokio::test]
+async fn removes_sliver_hole_but_keeps_large_one() {
+    let fixture = AlertFixture::start().await;
+    let exterior = build_box(-88.0, -87.6)["coordinates"][0].take();
+    let large_hole = json!([[-87.95, 41.85], [-87.9, 41.95], [-87.85, 41.85]]);
+    let sliver_hole = json!([[-87.7, 41.9], [-87.7, 41.91], [-87.69, 41.9]]);
+    let geometry = json!({ "type": "Polygon", "coordinates": [exterior, large_hole, sliver_hole] });
+
+    fixture.publish_alerts(&[build_polygon_alert(geometry)]).await;
+
+    assert_eq!(list_area_rings(&fixture).await.len(), 2);
+}
