@@ -28,7 +28,7 @@ interface SheetProps {
   onClose?: () => void;
   /** Replaces the default handling of Android's Back. */
   onBack?: () => void;
-  /** Receives the visible height whenever the sheet comes to rest, and 0 when it unmounts. */
+  /** Receives the height that the sheet rests at or is moving to, and 0 when it unmounts. */
   onHeightChange?: (height: number) => void;
 }
 
@@ -51,6 +51,7 @@ export function Sheet({
   const sheetRef = useRef<BottomSheet>(null);
   const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height);
   const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT);
+  const [contentHeight, setContentHeight] = useState(0);
   const collapsedSnapPoints = useMemo(() => [SHEET_HANDLE_HEIGHT + headerHeight], [headerHeight]);
   // The library adds the content's height as the last snap point.
   const expandedIndex = collapsibleHeader ? 1 : 0;
@@ -59,10 +60,17 @@ export function Sheet({
   const collapseSheet = (): void => sheetRef.current?.collapse();
   useHardwareBack(onBack ?? onClose ?? (snapIndex > 0 ? collapseSheet : undefined));
 
-  const reportUnmount = useEffectEvent(() => onHeightChange?.(0));
-  useEffect(() => () => reportUnmount(), []);
+  // The library's callbacks do not report a change in the content's height, so the height is derived here.
+  const maxHeight = Math.min(containerHeight * maxHeightRatio, containerHeight - insets.top - spacing.sm);
+  const isCollapsed = collapsibleHeader !== undefined && snapIndex === 0;
+  const height = Math.min(maxHeight, SHEET_HANDLE_HEIGHT + (isCollapsed ? headerHeight : contentHeight));
+  const reportHeight = useEffectEvent((value: number) => onHeightChange?.(value));
+  useEffect(() => {
+    reportHeight(height);
+    return () => reportHeight(0);
+  }, [height]);
 
-  // A hidden screen is laid out at height 0, which both `onLayout` handlers ignore.
+  // A hidden screen is laid out at height 0, which each measurement ignores.
   return (
     <View
       style={styles.container}
@@ -74,21 +82,20 @@ export function Sheet({
         accessible={false}
         index={expandedIndex}
         snapPoints={collapsibleHeader && collapsedSnapPoints}
-        maxDynamicContentSize={Math.min(containerHeight * maxHeightRatio, containerHeight - insets.top - spacing.sm)}
+        maxDynamicContentSize={maxHeight}
         enablePanDownToClose={onClose !== undefined}
         backdropComponent={hasBackdrop ? Backdrop : undefined}
         backgroundStyle={styles.background}
         handleComponent={SheetHandle}
         onClose={onClose}
-        onChange={(index, position) => {
-          setSnapIndex(index);
-          onHeightChange?.(Math.max(0, containerHeight - position));
-        }}
+        onAnimate={(_fromIndex, toIndex) => setSnapIndex(toIndex)}
+        onChange={(index) => setSnapIndex(index)}
       >
         <BottomSheetScrollView
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           stickyHeaderIndices={collapsibleHeader && [0]}
+          onContentSizeChange={(_width: number, newHeight: number) => setContentHeight(newHeight || contentHeight)}
         >
           {collapsibleHeader && (
             <View
