@@ -22,11 +22,10 @@ import { useAlertSeries } from '@/lib/hooks/useAlertSeries';
 import { useNow } from '@/lib/hooks/useNow';
 import { closeScreen } from '@/lib/navigation';
 import type { RemoteData } from '@/lib/queries/remoteData';
-import { unwrapText } from '@/lib/weather/alertText';
 
 import { AlertAreaMap } from './AlertAreaMap';
 import { AlertPeriod } from './AlertPeriod';
-import { AlertText } from './AlertText';
+import { AlertInstruction, AlertText } from './AlertText';
 
 const ENDED_TEXT = 'This alert has ended';
 
@@ -90,7 +89,7 @@ export function AlertDetail({ seriesId, locationRole }: AlertDetailProps): React
       )}
       <AlertPeriod alert={alert} isActive={isActive} />
       <AlertText description={alert.description} />
-      {!!alert.instruction && <Banner icon="shield-check" tone="info" message={unwrapText(alert.instruction)} />}
+      {!!alert.instruction && <AlertInstruction instruction={alert.instruction} />}
       <Text variant="secondary" align="center">
         {joinDetails(source.data?.attribution, updatedAt && `Updated ${formatAge(updatedAt, now)}`)}
       </Text>

@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
-import { parseAlertText, type TextBlock } from '@/lib/weather/alertText';
+import { Card, Icon, Text } from '@/components/ui';
+import { applyOpacity, colors, spacing } from '@/constants/theme';
+import { parseAlertText, unwrapText, type TextBlock } from '@/lib/weather/alertText';
 
 function Block({ kind, text }: TextBlock): ReactElement {
   if (kind === 'heading') {
@@ -38,9 +38,21 @@ export function AlertText({ description }: { description: string }): ReactElemen
   );
 }
 
+export function AlertInstruction({ instruction }: { instruction: string }): ReactElement {
+  return (
+    <Card style={styles.instruction}>
+      <Icon name="shield-check" color={colors.info} />
+      <Text selectable style={styles.text}>
+        {unwrapText(instruction)}
+      </Text>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   blocks: { gap: spacing.md, padding: spacing.xs },
   heading: { marginBottom: -spacing.sm },
   paragraph: { flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1 },
+  instruction: { flexDirection: 'row', gap: spacing.md, backgroundColor: applyOpacity(colors.info, 0.14) },
 });

@@ -78,7 +78,10 @@ export function DrivingForecastScreen({ locationRole }: { locationRole: string |
         <>
           <RatingSummary
             forecast={snapshot.drivingForecast}
-            caption={joinDetails(name ?? snapshot.locationName, `updated ${formatAge(snapshot.updatedAt, now)}`)}
+            caption={joinDetails(
+              name ?? snapshot.locationName ?? ROLE_LABELS[role],
+              `updated ${formatAge(snapshot.updatedAt, now)}`,
+            )}
           />
           {snapshot.hourlyForecast.length > 1 && (
             <Card isPadded={false}>

@@ -28,7 +28,7 @@ export function SearchResults({ searchText, search, origin, onSelect }: SearchRe
       <EmptyState
         icon="map-search-outline"
         title="Where are you heading?"
-        message="Find a town to see its weather, the incidents on the way and the best time to leave."
+        message="See its weather, the incidents on the way and the best time to leave."
       />
     );
   }

@@ -35,6 +35,7 @@ export function CurrentReadings({ snapshot }: { snapshot: WeatherSnapshot }): Re
         <ReadingTile
           icon="weather-windy"
           label="Wind"
+          canWiden
           value={describeWind(snapshot, units)}
           detail={gustMs ? `gusts ${formatSpeedValue(gustMs, units)}` : undefined}
         />

@@ -13,12 +13,18 @@ interface ReadingTileProps {
   label: string;
   value: string;
   detail?: string;
+  /** Lets the tile take width from its siblings when `value` needs it. */
+  canWiden?: boolean;
 }
 
-export function ReadingTile({ icon, label, value, detail }: ReadingTileProps): ReactElement {
+export function ReadingTile({ icon, label, value, detail, canWiden = false }: ReadingTileProps): ReactElement {
   const spokenValue = value === MISSING_VALUE ? 'not available' : value;
   return (
-    <View accessible aria-label={`${label}: ${spokenValue}${detail ? `, ${detail}` : ''}`} style={styles.tile}>
+    <View
+      accessible
+      aria-label={`${label}: ${spokenValue}${detail ? `, ${detail}` : ''}`}
+      style={[styles.tile, canWiden ? styles.contentWidth : styles.sharedWidth]}
+    >
       <Icon name={icon} color={colors.accent} />
       <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
         {label}
@@ -39,9 +45,6 @@ export function ReadingTile({ icon, label, value, detail }: ReadingTileProps): R
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '27%',
     minHeight: READING_TILE_HEIGHT,
     alignItems: 'center',
     gap: spacing.xs,
@@ -50,6 +53,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: applyOpacity(colors.surface, 0.82),
+    backgroundColor: applyOpacity(colors.surface, 0.86),
   },
+  sharedWidth: { flex: 1 },
+  contentWidth: { minWidth: '32%', maxWidth: '40%' },
 });
