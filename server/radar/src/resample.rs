@@ -36,26 +36,39 @@ pub fn select_level(raster: &Raster, tile: Tile) -> usize {
     (tile.pixel_width_deg() / raster.grid().cell_width_deg).log2().ceil().max(0.0) as usize
 }
 
-/// Returns `SAMPLE_COUNT` rows, or `None` when every sample would be 0.
-pub fn resample_level(raster: &Raster, level_index: usize, filter: Filter, tile: Tile) -> Option<Vec<SampleRow>> {
-    let level_index = level_index.min(raster.levels().len() - 1);
-    let (grid, level) = (raster.grid(), &raster.levels()[level_index]);
-    let scale = f64::from(1 << level_index);
-    let columns = Axis::new(level.column_count, filter, |column| grid.locate_lng(tile.compute_lng(column)) / scale);
-    let rows = Axis::new(level.row_count, filter, |row| grid.locate_lat(tile.compute_lat(row)) / scale);
+/// The cells of one level that lie under a tile.
+pub struct Window {
+    columns: Axis,
+    rows: Axis,
+    cells: Vec<i8>,
+}
 
-    let mut cells = Vec::with_capacity(rows.cell_range.len() * columns.cell_range.len());
-    for row in rows.cell_range {
-        cells.extend(columns.cell_range.clone().map(|column| f32::from(level.get_cell(column, row))));
-    }
-    if cells.iter().all(|&cell| cell == 0.0) {
-        return None;
+impl Window {
+    pub fn new(raster: &Raster, level_index: usize, filter: Filter, tile: Tile) -> Self {
+        let level_index = level_index.min(raster.levels().len() - 1);
+        let (grid, level) = (raster.grid(), &raster.levels()[level_index]);
+        let scale = f64::from(1 << level_index);
+        let columns = Axis::new(level.column_count, filter, |column| grid.locate_lng(tile.compute_lng(column)) / scale);
+        let rows = Axis::new(level.row_count, filter, |row| grid.locate_lat(tile.compute_lat(row)) / scale);
+
+        let mut cells = Vec::with_capacity(rows.cell_range.len() * columns.cell_range.len());
+        for row in rows.cell_range.clone() {
+            cells.extend(columns.cell_range.clone().map(|column| level.get_cell(column, row)));
+        }
+        Self { columns, rows, cells }
     }
 
-    let cell_rows = cells.chunks(columns.cell_range.len());
-    let stretched_rows: Vec<SampleRow> =
-        cell_rows.map(|cells| array::from_fn(|column| columns.kernels[column].blend_cells(cells))).collect();
-    Some(rows.kernels.iter().map(|kernel| kernel.blend_rows(&stretched_rows)).collect())
+    pub fn has_positive_cell(&self) -> bool {
+        self.cells.iter().any(|&cell| cell > 0)
+    }
+
+    /// Returns `SAMPLE_COUNT` rows.
+    pub fn compute_samples(&self) -> Vec<SampleRow> {
+        let cells: Vec<f32> = self.cells.iter().copied().map(f32::from).collect();
+        let stretch_row = |cells| array::from_fn(|column| self.columns.kernels[column].blend_cells(cells));
+        let stretched_rows: Vec<SampleRow> = cells.chunks(self.columns.cell_range.len()).map(stretch_row).collect();
+        self.rows.kernels.iter().map(|kernel| kernel.blend_rows(&stretched_rows)).collect()
+    }
 }
 
 /// How the samples along one side of a tile read the cells along the same side of a level.
@@ -96,11 +109,16 @@ struct Kernel {
 impl Kernel {
     fn blend_cells(&self, cells: &[f32]) -> f32 {
         let cells = &cells[self.start_index..][..KERNEL_WIDTH];
-        cells.iter().zip(self.weights).map(|(cell, weight)| cell * weight).sum()
+        cells.iter().zip(&self.weights).map(|(cell, weight)| cell * weight).sum()
     }
 
     fn blend_rows(&self, rows: &[SampleRow]) -> SampleRow {
-        let rows = &rows[self.start_index..][..KERNEL_WIDTH];
-        array::from_fn(|column| rows.iter().zip(self.weights).map(|(row, weight)| row[column] * weight).sum())
+        let mut sums = [0.0; SAMPLE_COUNT];
+        for (row, weight) in rows[self.start_index..].iter().zip(self.weights) {
+            for (sum, sample) in sums.iter_mut().zip(row) {
+                *sum += sample * weight;
+            }
+        }
+        sums
     }
 }
