@@ -80,9 +80,16 @@ function serializeCache(cache: PersistedClient): string {
 
 /** Restores the slots' answers into `queryClient`, and stores each later change until unsubscribed. */
 export async function persistQueryCache(queryClient: QueryClient): Promise<Unsubscribe> {
+  let isSubscribed = true;
+  const storage = {
+    getItem: AsyncStorage.getItem,
+    removeItem: AsyncStorage.removeItem,
+    // The persister throttles its writes, so one can be due after the subscription has ended.
+    setItem: (key: string, value: string) => isSubscribed && AsyncStorage.setItem(key, value),
+  };
   const options = {
     queryClient,
-    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: STORAGE_KEY, serialize: serializeCache }),
+    persister: createAsyncStoragePersister({ storage, key: STORAGE_KEY, serialize: serializeCache }),
     buster: FORMAT_VERSION,
     maxAge: MAX_STORED_AGE_MS,
     dehydrateOptions: { shouldDehydrateQuery: (query: Query) => isInSlot(query) && query.state.data !== undefined },
@@ -94,6 +101,7 @@ export async function persistQueryCache(queryClient: QueryClient): Promise<Unsub
   const unsubscribeFromCache = persistQueryClientSubscribe(options);
   const unsubscribeFromSlots = useSlotStore.subscribe(() => void persistQueryClientSave(options));
   return () => {
+    isSubscribed = false;
     unsubscribeFromCache();
     unsubscribeFromSlots();
   };
