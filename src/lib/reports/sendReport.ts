@@ -1,9 +1,9 @@
-import { onlineManager, type QueryClient } from '@tanstack/react-query';
+import { MutationObserver, onlineManager, type QueryClient } from '@tanstack/react-query';
 import { differenceInSeconds } from 'date-fns';
 import uuid from 'react-native-uuid';
 
 import { classifyError } from '@/lib/api/errors';
-import { createIncident } from '@/lib/api/generated';
+import { createIncidentMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { cacheIncident } from '@/lib/queries/incidents';
 import { removeReport, updateReport, useReportQueueStore } from '@/lib/stores/reportQueue';
 import { useSessionStore } from '@/lib/stores/session';
@@ -31,8 +31,10 @@ export async function sendReport(
     }
     const ageSeconds = Math.max(0, differenceInSeconds(Date.now(), report.createdAtMs));
     const body = { ...report.payload, localId, ageSeconds };
-    const { data } = await createIncident({ body, auth: session.token, timeout: timeoutMs, throwOnError: true });
-    cacheIncident(queryClient, data, report.userId);
+    // As a mutation, a failure also reaches the query client's crash reporting.
+    const mutation = new MutationObserver(queryClient, createIncidentMutation());
+    const incident = await mutation.mutate({ body, auth: session.token, timeout: timeoutMs });
+    cacheIncident(queryClient, incident, report.userId);
     removeReport(localId);
     return { isPosted: true };
   } catch (error) {
