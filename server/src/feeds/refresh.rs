@@ -8,7 +8,7 @@ use sea_orm::{ActiveEnum, IntoActiveModel};
 use sqlx::Connection;
 use tokio_util::task::AbortOnDropHandle;
 
-use super::ingest::{RefreshOutcome, get_ingester};
+use super::ingest::{FeedUpdate, RefreshOutcome, get_ingester};
 use super::{Feed, FeedError, FeedErrorCode, FeedResult, repository, rules};
 use crate::entity::feed;
 use crate::state::SharedState;
@@ -90,8 +90,8 @@ async fn run_ingester(
 
 fn record_telemetry(feed_id: &str, result: &FeedResult<RefreshOutcome>, duration: Duration) {
     let outcome = match result {
-        Ok(RefreshOutcome::Updated(update)) => {
-            tracing::info!(feed_id, update.record_count, update.skipped_count, ?duration, "feed updated");
+        Ok(RefreshOutcome::Updated(FeedUpdate { record_count, skipped_count, .. })) => {
+            tracing::info!(feed_id, record_count, skipped_count, ?duration, "feed updated");
             "updated".to_owned()
         }
         Ok(RefreshOutcome::Unchanged) => {

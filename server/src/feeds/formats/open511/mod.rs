@@ -8,7 +8,7 @@ use chrono_tz::Tz;
 use serde::Deserialize;
 use serde_json::Value;
 use serde_json::value::RawValue;
-use serde_with::{DefaultOnNull, DisplayFromStr, NoneAsEmptyString, PickFirst, serde_as};
+use serde_with::{DefaultOnNull, NoneAsEmptyString, serde_as};
 
 use self::schedule::EventSchedule;
 use super::road::geometry::GeoJsonGeometry;
@@ -47,14 +47,27 @@ struct Page<'a> {
     pagination: Pagination,
 }
 
-#[serde_as]
 #[derive(Default, Deserialize)]
 struct Pagination {
     /// `Some(None)` is an explicit null, which marks the last page.
     #[serde(default, with = "serde_with::rust::double_option")]
     next_url: Option<Option<String>>,
-    #[serde_as(as = "Option<PickFirst<(_, DisplayFromStr)>>")]
-    offset: Option<u32>,
+    offset: Option<WholeNumber>,
+}
+
+/// Written as `3`, `3.0` or `"3"`, depending on the agency.
+#[derive(Clone, Copy, Deserialize)]
+#[serde(try_from = "Value")]
+struct WholeNumber(u32);
+
+impl TryFrom<Value> for WholeNumber {
+    type Error = &'static str;
+
+    fn try_from(value: Value) -> Result<Self, Self::Error> {
+        let number = value.as_f64().or_else(|| value.as_str()?.trim().parse().ok());
+        let whole_number = number.filter(|number| *number >= 0.0 && number.fract() == 0.0);
+        whole_number.map(|number| Self(number as u32)).ok_or("expected a non-negative whole number")
+    }
 }
 
 #[serde_as]
@@ -87,11 +100,12 @@ pub fn parse_open511_page(bytes: &[u8], time_zones: TimeZones) -> FeedResult<Ope
     let text = decode_text(bytes)?;
     let Page { events, pagination } = parse_json_document(&text)?;
     let may_have_unlinked_page = pagination.next_url.is_none() && !events.is_empty();
-    let next_offset = pagination.offset.map(|offset| offset.saturating_add(events.len() as u32));
+    let offset = pagination.offset.map(|WholeNumber(offset)| offset);
+    let next_offset = offset.map(|offset| offset.saturating_add(events.len() as u32));
     Ok(Open511Page {
         records: events.into_iter().map(|event| convert_event(parse_json_record(event)?, time_zones)).collect(),
         next_url: pagination.next_url.flatten().filter(|url| !url.trim().is_empty()),
-        offset: pagination.offset,
+        offset,
         unlinked_next_offset: next_offset.filter(|_| may_have_unlinked_page),
     })
 }

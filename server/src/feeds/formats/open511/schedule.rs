@@ -3,7 +3,7 @@
 use chrono::{NaiveDate, NaiveTime, Weekday};
 use serde::Deserialize;
 
-use super::TimeZones;
+use super::{TimeZones, WholeNumber};
 use crate::feeds::formats::road::time::{create_period, parse_time_of_day, read_bound, require_time_zone};
 use crate::feeds::formats::road::{RecordResult, SkipReason, check_period_count};
 use crate::incidents::schedule::{Period, Recurrence, Schedule, ScheduleTimeZone};
@@ -23,7 +23,7 @@ struct RecurringSchedule {
     daily_start_time: Option<String>,
     daily_end_time: Option<String>,
     /// 1 is Monday.
-    days: Option<Vec<u8>>,
+    days: Option<Vec<WholeNumber>>,
 }
 
 /// Replaces the recurring hours of `date` with `time_ranges`, which can be none.
@@ -64,7 +64,7 @@ impl EventSchedule {
 
 impl RecurringSchedule {
     fn to_recurrence(&self, time_zone: ScheduleTimeZone, exceptions: &[Exception]) -> Option<Recurrence> {
-        let weekdays = self.days.iter().flatten().map(|day| Weekday::try_from(day.checked_sub(1)?).ok());
+        let weekdays = self.days.iter().flatten().map(|&WholeNumber(day)| convert_iso_weekday(day));
         Some(Recurrence {
             time_zone,
             start_time: self.daily_start_time.as_deref().map_or(Some(NaiveTime::MIN), parse_local_time)?,
@@ -114,6 +114,10 @@ fn parse_exception(text: &str) -> Option<Exception> {
         parse_local_time(start).zip(parse_local_time(end))
     });
     Some(Exception { date, time_ranges: time_ranges.collect::<Option<_>>()? })
+}
+
+fn convert_iso_weekday(day: u32) -> Option<Weekday> {
+    Weekday::try_from(u8::try_from(day).ok()?.checked_sub(1)?).ok()
 }
 
 fn parse_local_time(text: &str) -> Option<NaiveTime> {

@@ -84,6 +84,15 @@ fn null_fields_read_as_absent() {
 }
 
 #[test]
+fn offset_can_be_a_number_or_text() {
+    for offset in ["50", "50.0", "\"50\""] {
+        let document = format!(r#"{{"events": [], "pagination": {{"offset": {offset}}}}}"#);
+
+        assert_eq!(parse_open511_page(document.as_bytes(), TORONTO).unwrap().offset, Some(50));
+    }
+}
+
+#[test]
 fn polygon_is_marked_at_its_first_position() {
     let ring = [[-79.0, 43.0], [-79.1, 43.0], [-79.1, 43.1], [-79.0, 43.0]];
 

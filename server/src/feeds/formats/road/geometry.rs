@@ -32,7 +32,9 @@ type GeoJsonPosition = Vec<f64>;
 impl GeoJsonGeometry<'_> {
     /// Joins the parts of a multi-part geometry into one line.
     pub fn read_location(&self) -> RecordResult<Location> {
-        let positions = self.list_positions().ok_or_else(|| SkipReason::invalid("geometry type or coordinates"))?;
+        let positions = self.list_positions().ok_or_else(|| {
+            SkipReason::Unreadable("coordinates are not arrays of numbers that fit the geometry type".to_owned())
+        })?;
         let vertices: Vec<_> =
             positions.iter().filter_map(|position| create_coordinate(*position.get(1)?, *position.first()?)).collect();
         let position = *vertices.first().ok_or_else(|| SkipReason::missing("a WGS 84 position"))?;
