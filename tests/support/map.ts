@@ -51,6 +51,10 @@ export function queryMarkers(label: RegExp = /./) {
   return screen.UNSAFE_queryAllByType(Marker).filter((marker) => label.test(marker.props.accessibilityLabel));
 }
 
+export function countMarkers(label?: RegExp) {
+  return queryMarkers(label).length;
+}
+
 export function findMarker(label: RegExp) {
   return waitFor(() => {
     const markers = queryMarkers(label);

@@ -77,10 +77,10 @@ export function PreviewMap(props: MapProps): ReactElement {
     let isRemoved = false;
     addListeners(newMap, () => getProps());
     newMap.on('style.load', () => setIsStyleLoaded(true));
-    baseMapUrl.then(
-      (url) => isRemoved || newMap.setStyle(createPreviewStyle(url)),
-      () => (newMap.getContainer().ariaBusy = 'false'),
-    );
+    void baseMapUrl.then((url) => {
+      if (url === null) newMap.getContainer().ariaBusy = 'false';
+      else if (!isRemoved) newMap.setStyle(createPreviewStyle(url));
+    });
     setMap(newMap);
     return () => {
       isRemoved = true;

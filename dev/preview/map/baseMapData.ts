@@ -91,5 +91,5 @@ async function createBaseMapUrl(): Promise<string> {
   return URL.createObjectURL(new Blob([JSON.stringify({ type: 'FeatureCollection', features })]));
 }
 
-/** The object URL of a GeoJSON document, which every map's worker reads without the main thread. */
-export const baseMapUrl = createBaseMapUrl();
+/** The object URL of a GeoJSON document, which every map's worker reads by itself; null when the tiles fail to load. */
+export const baseMapUrl = createBaseMapUrl().catch(() => null);

@@ -9,7 +9,8 @@ const CONGESTION_CENTERS = [
   { lat: 41.9565, lng: -87.7335 },
 ];
 const JAMMED_RADIUS_M = 1000;
-const SLOW_RADIUS_M = 2500;
+const SLOW_RADIUS_M = 2200;
+const MAX_SEGMENT_LENGTH_DEG = 0.001;
 
 function getTrafficColor([lng, lat]: Position): string {
   const distanceM = Math.min(...CONGESTION_CENTERS.map((center) => measureDistanceM(center, { lat, lng })));
@@ -23,13 +24,26 @@ function getHighwayLines({ geometry, properties }: Feature): Position[][] {
   return geometry.type === 'LineString' ? [geometry.coordinates] : [];
 }
 
+/** Adds vertices to `line`, so that its colour can change along a straight stretch. */
+function subdivideLine(line: Position[]): Position[] {
+  return line.flatMap(([lng, lat], index) => {
+    const [nextLng, nextLat] = line[index + 1] ?? [lng, lat];
+    const stepCount = 1 + Math.floor(Math.hypot(nextLng - lng, nextLat - lat) / MAX_SEGMENT_LENGTH_DEG);
+    const ratios = Array.from({ length: stepCount }, (_, step) => step / stepCount);
+    return ratios.map((ratio) => [lng + (nextLng - lng) * ratio, lat + (nextLat - lat) * ratio]);
+  });
+}
+
 /** Stands in for the map provider's traffic tiles: one coloured line for each highway segment in `features`. */
 export function createSampleTraffic(features: Feature[]): Feature[] {
-  return features.flatMap(getHighwayLines).flatMap((line) =>
-    line.slice(1).map((end, index) => ({
-      type: 'Feature',
-      properties: { kind: 'traffic', color: getTrafficColor(end) },
-      geometry: { type: 'LineString', coordinates: [line[index], end] },
-    })),
-  );
+  return features
+    .flatMap(getHighwayLines)
+    .map(subdivideLine)
+    .flatMap((line) =>
+      line.slice(1).map((end, index) => ({
+        type: 'Feature',
+        properties: { kind: 'traffic', color: getTrafficColor(end) },
+        geometry: { type: 'LineString', coordinates: [line[index], end] },
+      })),
+    );
 }

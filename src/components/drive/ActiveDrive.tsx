@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,8 +10,11 @@ import { useQuickReport } from '@/lib/drive/useQuickReport';
 import { useVotePrompt } from '@/lib/drive/useVotePrompt';
 import type { Coordinate } from '@/lib/geo';
 import { useExpiringState } from '@/lib/hooks/useExpiringState';
+import { CITY_ZOOM } from '@/lib/map/camera';
 import { openSignIn } from '@/lib/navigation';
+import { usePositionStore } from '@/lib/stores/position';
 import { useCanContribute } from '@/lib/stores/session';
+import { centerMap } from '@/lib/stores/viewport';
 
 import { AheadCard } from './AheadCard';
 import { DriveControls } from './DriveControls';
@@ -23,6 +26,11 @@ import { VotePromptCard } from './VotePromptCard';
 /** The type picker closes by itself, well before its position is too old for a report. */
 const PICKER_DURATION_MS = 30_000;
 
+function centerMapOnDevice(): void {
+  const { position } = usePositionStore.getState();
+  if (position) centerMap(position, CITY_ZOOM);
+}
+
 export function ActiveDrive(): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const insets = useSafeAreaInsets();
@@ -31,6 +39,9 @@ export function ActiveDrive(): ReactElement {
   const drive = useDrive(promptAfterPassing);
   const quickReport = useQuickReport(promptForDuplicate);
   const [reportPosition, setReportPosition] = useExpiringState<Coordinate>(PICKER_DURATION_MS);
+
+  // The Map screen then shows where the drive ended, not where it began.
+  useEffect(() => centerMapOnDevice, []);
 
   function renderControls(): ReactElement {
     if (quickReport.draft) return <UndoReportCard type={quickReport.draft.type} onUndo={quickReport.undo} />;

@@ -21,10 +21,10 @@ import { usePendingMarkers } from '@/lib/stores/reportQueue';
 import { useMapCenter } from '@/lib/stores/viewport';
 
 /** One move lasts until the next position arrives, so that the map glides. */
-const CAMERA = { zoom: 15.4, pitchDeg: 50, durationMs: 1000 };
+const CAMERA = { zoom: 15.2, pitchDeg: 55, durationMs: 1000 };
 const MARKER_RADIUS_M = 1.5 * LOOK_AHEAD_DISTANCE_M;
-/** Puts the vehicle low on the screen, with most of the map in front of it. */
-const TOP_PADDING_RATIO = 0.42;
+/** Puts the vehicle as low on the screen as it can be without the vote prompt covering it. */
+const TOP_PADDING_RATIO = 0.33;
 
 interface DriveMapProps {
   motion: Motion | null;

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     height: 72,
-    paddingLeft: 10,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceRaised,
   },

@@ -65,7 +65,7 @@ export function MapScreen(): ReactElement {
             <LayerPanel radar={radar} roadConditions={roadConditions} onHeightChange={setLayerPanelHeight} />
           </BottomControls>
         )}
-        <MapSheets onHeightChange={setSheetHeight} />
+        <MapSheets viewportIncidents={incidents.incidents} onHeightChange={setSheetHeight} />
       </View>
       {mapLoad.hasFailed && (
         <EmptyState

@@ -2,13 +2,19 @@ import type { ReactElement } from 'react';
 
 import { DestinationSheet } from '@/components/destination/DestinationSheet';
 import { IncidentSheet } from '@/components/incidents/IncidentSheet';
+import type { IncidentSummary } from '@/lib/api/generated';
 import { closeMapPanel, useMapPanelStore } from '@/lib/stores/mapPanel';
 
-import { ClusterSheet } from './ClusterSheet';
+import { IncidentListSheet } from './IncidentListSheet';
 import { LayersSheet } from './layers/LayersSheet';
 
+interface MapSheetsProps {
+  viewportIncidents: IncidentSummary[];
+  onHeightChange: (height: number) => void;
+}
+
 /** Shows one sheet at a time: the open panel, else the destination if there is one. */
-export function MapSheets({ onHeightChange }: { onHeightChange: (height: number) => void }): ReactElement {
+export function MapSheets({ viewportIncidents, onHeightChange }: MapSheetsProps): ReactElement {
   const panel = useMapPanelStore((state) => state.panel);
 
   switch (panel?.kind) {
@@ -21,10 +27,10 @@ export function MapSheets({ onHeightChange }: { onHeightChange: (height: number)
           onHeightChange={onHeightChange}
         />
       );
-    case 'cluster':
-      return <ClusterSheet incidents={panel.incidents} onHeightChange={onHeightChange} />;
+    case 'list':
+      return <IncidentListSheet scope={panel.scope} incidents={panel.incidents} onHeightChange={onHeightChange} />;
     case 'layers':
-      return <LayersSheet />;
+      return <LayersSheet incidents={viewportIncidents} />;
     case undefined:
       return <DestinationSheet onHeightChange={onHeightChange} />;
   }

@@ -18,7 +18,7 @@ function openCluster(cluster: IncidentCluster, zoom: number): void {
   if (cluster.incidents.length === 1) return selectIncident(cluster.incidents[0]);
   const camera = getExpansionCamera(cluster, zoom);
   if (camera) return moveCamera(camera);
-  openMapPanel({ kind: 'cluster', incidents: cluster.incidents });
+  openMapPanel({ kind: 'list', scope: 'cluster', incidents: cluster.incidents });
   centerMap(cluster, zoom);
 }
 

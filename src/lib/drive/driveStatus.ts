@@ -15,7 +15,7 @@ interface DriveStatus {
 
 /** Explains why no incident is shown ahead. Only a current, complete answer counts as nothing reported. */
 export function describeDriveStatus(
-  { motion, hasSignal, incidents }: Drive,
+  { motion, hasSignal, incidents, warnings }: Drive,
   units: UnitSystem,
   now: Date,
 ): DriveStatus {
@@ -46,5 +46,7 @@ export function describeDriveStatus(
     };
   }
   const detail = `In the next ${formatDistance(LOOK_AHEAD_DISTANCE_M, units)}`;
+  // A green check beside a weather warning would read as "safe".
+  if (warnings.length > 0) return { icon: 'road-variant', tone: 'neutral', title: 'Nothing reported', detail };
   return { icon: 'check-bold', tone: 'good', title: 'Nothing reported', detail };
 }

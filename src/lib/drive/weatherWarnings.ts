@@ -50,7 +50,7 @@ function createConditionWarning(condition: RoadCondition): WeatherWarning {
 function createRatingWarning(forecast: DrivingForecast): WeatherWarning {
   return {
     key: 'rating:poor',
-    label: 'Poor driving weather',
+    label: 'Poor weather',
     utterance: `Driving weather is poor. ${describeForecast(forecast)}.`,
     icon: RATING_STYLES.poor.icon,
     color: colors.poor,

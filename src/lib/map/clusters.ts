@@ -7,7 +7,9 @@ import type { MapCamera } from '@/lib/services/map';
 import { getMetersPerPoint, getProjectedCenter, TILE_SIZE } from './camera';
 
 /** Markers closer than this many points would overlap. */
-const CLUSTER_RADIUS = 40;
+const CLUSTER_RADIUS = 44;
+/** More markers than this hide the roads on a phone's screen. */
+const MAX_CLUSTER_COUNT = 40;
 const RADIUS_GROWTH_FACTOR = 1.25;
 const MAX_EXPANSION_ZOOM = 18;
 /** The diagonal, in points, over which a pressed cluster's incidents are spread. */
@@ -44,7 +46,7 @@ export function clusterIncidents(incidents: IncidentSummary[], zoom: number, max
   const sortedIncidents = [...incidents].sort((first, second) => (first.id < second.id ? -1 : 1));
   for (let radius = CLUSTER_RADIUS; ; radius *= RADIUS_GROWTH_FACTOR) {
     const clusters = clusterWithinRadius(sortedIncidents, zoom, radius);
-    if (clusters.length <= Math.max(1, maxCount)) return clusters;
+    if (clusters.length <= Math.max(1, Math.min(maxCount, MAX_CLUSTER_COUNT))) return clusters;
   }
 }
 

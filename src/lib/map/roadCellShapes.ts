@@ -25,7 +25,7 @@ function getCellColors(cell: RoadCell): Pick<MapPolygon, 'fillColor' | 'strokeCo
   if (label === undefined) return { fillColor: colors.transparent, strokeColor: colors.divider };
   if (label === 'unknown') return { fillColor: applyOpacity(colors.background, 0.55), strokeColor: colors.border };
   const { color } = ROAD_CONDITION_STYLES[label];
-  return { fillColor: applyOpacity(color, 0.16), strokeColor: applyOpacity(color, 0.3) };
+  return { fillColor: applyOpacity(color, 0.12), strokeColor: applyOpacity(color, 0.3) };
 }
 
 export function createCellPolygon(cell: RoadCell): MapPolygon {

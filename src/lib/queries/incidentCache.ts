@@ -1,6 +1,7 @@
 /** Reads and edits the cached `GET /incidents` answers, of which there is one per viewport. */
 
-import type { Query, QueryClient } from '@tanstack/react-query';
+import { notifyManager, useQueryClient, type Query, type QueryClient } from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import type { IncidentList, IncidentSummary } from '@/lib/api/generated';
 import { containsCoordinate, type BoundingBox } from '@/lib/geo';
@@ -19,7 +20,16 @@ function findViewportQueries(queryClient: QueryClient): Query<ViewportAnswer>[] 
   return queryClient.getQueryCache().findAll({ queryKey: VIEWPORT_INCIDENTS_KEY }) as Query<ViewportAnswer>[];
 }
 
-export function listCachedAnswers(queryClient: QueryClient): CachedViewportAnswer[] {
+/** Returns every cached answer, and renders the caller again when one of them changes. */
+export function useCachedAnswers(): CachedViewportAnswer[] {
+  const queryClient = useQueryClient();
+  useSyncExternalStore(
+    useCallback(
+      (listener: () => void) => queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)),
+      [queryClient],
+    ),
+    () => findViewportQueries(queryClient).reduce((count, { state }) => count + state.dataUpdateCount, 0),
+  );
   return findViewportQueries(queryClient).flatMap(({ state }) =>
     state.data ? [{ ...state.data, updatedAtMs: state.dataUpdatedAt }] : [],
   );

@@ -50,13 +50,15 @@ export function useRadar(bbox: BoundingBox | null): Radar {
     refetchInterval: REFRESH_INTERVAL_MS,
   });
 
-  const frames = (bbox && result.data?.frames) || NO_FRAMES;
-  const newestFrame = frames.at(-1);
+  const newestFrame = result.data?.frames.at(-1);
   const isStale = newestFrame !== undefined && differenceInSeconds(now, newestFrame.observedAt) > MAX_CURRENT_AGE_S;
+  const status = getLoadStatus(result, isOnline, isStale);
+  // Without the server there are no tiles either, and a loop over an empty map would look like dry weather.
+  const canPlay = bbox !== null && (status === 'current' || status === 'stale');
   return {
-    frames,
+    frames: canPlay && result.data ? result.data.frames : NO_FRAMES,
     attribution: result.data?.attribution,
-    status: getLoadStatus(result, isOnline, isStale),
+    status,
     refresh: () => void result.refetch(),
   };
 }

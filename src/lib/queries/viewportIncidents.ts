@@ -1,4 +1,4 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
@@ -10,7 +10,7 @@ import { mergeCachedAnswers, type CachedIncidents } from '@/lib/map/cachedIncide
 import { getCurrentStatus } from '@/lib/reports/rules';
 import { useLiveViewportStore } from '@/lib/stores/liveViewport';
 
-import { listCachedAnswers, VIEWPORT_INCIDENTS_KEY, type ViewportAnswer } from './incidentCache';
+import { useCachedAnswers, VIEWPORT_INCIDENTS_KEY, type ViewportAnswer } from './incidentCache';
 import { useCacheSlot } from './persistence';
 import { getLoadStatus, type LoadStatus } from './remoteData';
 
@@ -49,7 +49,6 @@ function usePublishLiveViewport(bbox: string | null): void {
 
 /** Keeps the incidents in `bbox` current while the calling screen is focused. `bbox` must be memoized. */
 export function useViewportIncidents(bbox: BoundingBox | null): ViewportIncidents {
-  const queryClient = useQueryClient();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const now = useNow();
@@ -69,13 +68,13 @@ export function useViewportIncidents(bbox: BoundingBox | null): ViewportIncident
 
   const { data, dataUpdatedAt } = result;
   const omittedCount = data ? data.totalCount - data.incidents.length : 0;
-  const known = useMemo(() => {
-    if (data) return { incidents: data.incidents, updatedAtMs: dataUpdatedAt, isComplete: omittedCount === 0 };
-    return bbox ? mergeCachedAnswers(listCachedAnswers(queryClient), bbox) : NO_INCIDENTS;
-  }, [queryClient, bbox, data, dataUpdatedAt, omittedCount]);
+  const cachedAnswers = useCachedAnswers();
+  let known = NO_INCIDENTS;
+  if (data) known = { incidents: data.incidents, updatedAtMs: dataUpdatedAt, isComplete: omittedCount === 0 };
+  else if (bbox) known = mergeCachedAnswers(cachedAnswers, bbox);
   const incidents = useMemo(
     () => known.incidents.filter((incident) => getCurrentStatus(incident, now) === 'active'),
-    [known, now],
+    [known.incidents, now],
   );
   const isOverdue = result.isFetching && now.getTime() - dataUpdatedAt > 2 * pollIntervalMs;
 

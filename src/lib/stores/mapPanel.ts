@@ -8,7 +8,7 @@ import { centerMap } from './viewport';
 /** The sheet that is open over the map. While one is open it replaces the destination sheet. */
 export type MapPanel =
   | { kind: 'layers' }
-  | { kind: 'cluster'; incidents: IncidentSummary[] }
+  | { kind: 'list'; scope: 'cluster' | 'viewport'; incidents: IncidentSummary[] }
   | { kind: 'incident'; incident: IncidentSummary };
 
 export const useMapPanelStore = create<{ panel: MapPanel | null }>()(() => ({ panel: null }));

@@ -27,7 +27,6 @@ export function BottomControls({ bottom, children }: BottomControlsProps): React
   return (
     <View style={[styles.container, { bottom: bottom + spacing.md }]}>
       <View style={styles.secondaryActions}>
-        <MapButton icon="near-me" label="Locate me" isLoading={isLocating} onPress={locateMe} />
         <Button
           label="Drive"
           icon="steering"
@@ -36,6 +35,7 @@ export function BottomControls({ bottom, children }: BottomControlsProps): React
           onPress={() => router.navigate('/drive')}
           style={styles.driveButton}
         />
+        <MapButton icon="near-me" label="Locate me" isLoading={isLocating} onPress={locateMe} />
       </View>
       <View style={styles.actionRow}>
         <Button label="Report" icon="map-marker-plus" onPress={openReport} style={styles.reportButton} />
@@ -48,7 +48,13 @@ export function BottomControls({ bottom, children }: BottomControlsProps): React
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'box-none' },
-  secondaryActions: { alignItems: 'flex-end', gap: 10, marginBottom: 10, pointerEvents: 'box-none' },
+  secondaryActions: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: 10,
+    marginBottom: 10,
+    pointerEvents: 'box-none',
+  },
   // Reversed, so that with large text the weather pill wraps and Report keeps its position.
   actionRow: {
     flexDirection: 'row-reverse',

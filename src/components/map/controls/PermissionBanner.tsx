@@ -24,7 +24,7 @@ export function PermissionBanner(): ReactElement | null {
     <Banner
       icon="map-marker-radius"
       tone="accent"
-      message="Allow location to see the roads around you"
+      message="Use your location to see nearby roads"
       action={{ label: 'Allow', onPress: locateMe }}
     />
   );

@@ -11,12 +11,15 @@ export function RadarStatus({ frames, attribution, status, refresh }: Radar): Re
   const now = useNow();
   const newestFrame = frames.at(-1);
 
-  // Without the server there are no tiles either, and a loop over an empty map would look like dry weather.
-  if (status !== 'current' && status !== 'stale')
+  if (status !== 'current' && status !== 'stale') {
     return <LayerStatusRow layer="radar" status={status} onRetry={refresh} />;
+  }
   if (!newestFrame) return <LayerStatusRow layer="radar" status="unavailable" onRetry={refresh} />;
 
   const isStale = status === 'stale';
-  const caption = joinDetails(isStale && 'Out of date', formatAge(newestFrame.observedAt, now), attribution);
+  const caption = joinDetails(
+    `${isStale ? 'Out of date:' : 'Updated'} ${formatAge(newestFrame.observedAt, now)}`,
+    attribution,
+  );
   return <RadarPlayer frames={frames} caption={caption} isStale={isStale} />;
 }
