@@ -4,6 +4,8 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
+import type { AxiosError } from 'axios';
+
 import { setDisplayName, startSignIn, verifyCode, type VoteKind } from '@/lib/api/generated';
 import { createClient } from '@/lib/api/generated/client';
 
@@ -14,6 +16,11 @@ const TARGET_DIRECTORY = process.env.CARGO_TARGET_DIR ?? path.join(__dirname, '.
 const EXECUTABLE_PATH = path.resolve(TARGET_DIRECTORY, 'debug/ambermile-dev');
 
 export type SampleKind = 'incidents' | 'weather' | 'alerts' | 'radar';
+
+/** Jest cannot pass an `AxiosError`, which is circular, from a worker to its reporter. */
+function throwPlainError({ config, response, message }: AxiosError): never {
+  throw new Error(`${config?.method} ${config?.url}: ${message}: ${JSON.stringify(response?.data)}`);
+}
 
 /** A development server with a database of its own. The app reaches it through `proxy`; test code uses `client`. */
 export class TestServer {
@@ -41,6 +48,7 @@ export class TestServer {
       });
     });
     this.client.setConfig({ baseURL: `http://127.0.0.1:${port}`, headers: { Connection: 'close' }, proxy: false });
+    this.client.instance.interceptors.response.use(undefined, throwPlainError);
     await this.proxy.start(port);
   }
 

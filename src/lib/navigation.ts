@@ -4,15 +4,12 @@ import type { IncidentSummary } from '@/lib/api/generated';
 import { selectIncident } from '@/lib/stores/mapPanel';
 import { useSessionStore } from '@/lib/stores/session';
 
-/** Closes any modal and shows the Map tab. */
+/** Closes every screen that covers the tabs, and shows the Map. */
 export function returnToMap(): void {
-  if (router.canDismiss()) {
-    router.dismissAll();
-  }
-  router.navigate('/');
+  router.dismissTo('/');
 }
 
-/** Opens Incident Detail over the Map, from any screen. */
+/** Opens Incident Detail over the Map, from a screen that covers the tabs. */
 export function openIncident(incident: IncidentSummary): void {
   selectIncident(incident);
   returnToMap();

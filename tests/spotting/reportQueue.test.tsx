@@ -193,18 +193,19 @@ describe('a fault ends in exactly one incident or a visible failure', () => {
 
   test('when the session expired before Submit', async () => {
     const user = await server.createUser();
-    await renderApp({ user, position: createPosition() });
+    const position = createPosition();
+    await renderApp({ user, position });
     await user.deleteSession();
 
     await postReport('Accident');
     await signInByEmail(user.email);
 
     await findToast('Report posted');
-    expect(await user.listOwnIncidents()).toHaveLength(1);
+    expect(await user.listIncidentsAround(position)).toHaveLength(1);
   });
 
   test('when the session expired while the report was queued', async () => {
-    const { app, user } = await queueOfflineReport();
+    const { app, user, position } = await queueOfflineReport();
     await user.deleteSession();
     await app.setOnline(true);
     await findToast('Sign in again to send it');
@@ -213,10 +214,13 @@ describe('a fault ends in exactly one incident or a visible failure', () => {
     await signInByEmail(user.email);
 
     await waitForEmptyQueue();
-    expect(await user.listOwnIncidents()).toHaveLength(1);
+    expect(await user.listIncidentsAround(position)).toHaveLength(1);
   });
 
   test('when the stored query cache is unreadable', async () => {
+    // The persister logs the cache that it discards.
+    jest.spyOn(console, 'error').mockImplementation();
+    jest.spyOn(console, 'warn').mockImplementation();
     const { app, user } = await queueOfflineReport();
 
     await app.restart({ whileStopped: () => AsyncStorage.setItem('ambermile.queryCache', '{"clientSt') });

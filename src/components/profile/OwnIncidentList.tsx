@@ -1,5 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { differenceInMinutes } from 'date-fns';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button, Card, EmptyState, IncidentIcon, ListGroup, ListRow, LoadingRow, StatusBadge } from '@/components/ui';
@@ -7,8 +8,9 @@ import { INCIDENT_TYPE_STYLES } from '@/constants/incidentTypes';
 import type { Incident } from '@/lib/api/generated';
 import { capitalizeFirstLetter, formatAge, formatCount, formatDuration, joinDetails } from '@/lib/formatting';
 import { useNow } from '@/lib/hooks/useNow';
-import { openIncident, openReport } from '@/lib/navigation';
+import { openReport } from '@/lib/navigation';
 import { getCurrentStatus } from '@/lib/reports/rules';
+import { selectIncident } from '@/lib/stores/mapPanel';
 import { usePendingReports } from '@/lib/stores/reportQueue';
 
 /** The user's active and past reports. */
@@ -87,7 +89,10 @@ function OwnIncidentRow({ incident, now }: { incident: Incident; now: Date }): R
       trailing={
         <StatusBadge label={formatStatus(incident, now)} tone={incident.status === 'active' ? 'good' : 'neutral'} />
       }
-      onPress={() => openIncident(incident)}
+      onPress={() => {
+        selectIncident(incident);
+        router.navigate('/');
+      }}
     />
   );
 }
