@@ -39,6 +39,10 @@ impl WeatherData {
         data
     }
 
+    pub fn find_forecast(&self, feed_id: &str) -> Option<&ForecastRun> {
+        self.forecasts.iter().find(|(id, _)| id == feed_id).map(|(_, run)| run.as_ref())
+    }
+
     pub fn has_forecast(&self) -> bool {
         !self.forecasts.is_empty()
     }

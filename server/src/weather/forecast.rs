@@ -4,6 +4,7 @@ use bytes::Bytes;
 use chrono::{DateTime, Utc};
 use itertools::Itertools;
 use rayon::prelude::*;
+use uuid::Uuid;
 
 use super::grid::Grid;
 use super::record::{RECORD_BYTES, StepValues, decode_record, encode_record};
@@ -20,6 +21,8 @@ pub const MAX_STEP_INTERVAL_S: i64 = 6 * HOUR_S;
 const MAX_EXTRAPOLATION_S: i64 = HOUR_S / 2;
 
 pub struct ForecastRun {
+    /// Differs between any two sets of steps, also of the same run.
+    pub id: Uuid,
     pub attribution: String,
     pub run_at: DateTime<Utc>,
     pub grid: Grid,

@@ -2,8 +2,9 @@
 
 use chrono::{DateTime, Datelike, TimeDelta, Timelike, Utc};
 use grib_reader::{
-    AnalysisOrForecastTemplate, FixedSurface, GridDefinition, Identification, LatLonGrid, ProductDefinition,
-    ProductDefinitionTemplate, ReferenceTime, StatisticalInterval, StatisticalProcessTemplate, StatisticalTimeRange,
+    AnalysisOrForecastTemplate, FixedSurface, GridDefinition, Identification, LambertConformalGrid, LatLonGrid,
+    ProductDefinition, ProductDefinitionTemplate, ProjectedGridCore, ReferenceTime, StatisticalInterval,
+    StatisticalProcessTemplate, StatisticalTimeRange,
 };
 use grib_writer::{Grib2FieldBuilder, GribWriter, PackingStrategy};
 
@@ -39,18 +40,52 @@ pub fn create_lat_lon_grid(
     column_count: u32,
     row_count: u32,
 ) -> GridDefinition {
-    let to_microdegrees = |degrees: f64| (degrees * 1e6).round() as i32;
     GridDefinition::LatLon(LatLonGrid {
         ni: column_count,
         nj: row_count,
-        lat_first: to_microdegrees(north),
-        lon_first: to_microdegrees(west.rem_euclid(360.0)),
-        lat_last: to_microdegrees(north - spacing_deg * f64::from(row_count - 1)),
-        lon_last: to_microdegrees((west + spacing_deg * f64::from(column_count - 1)).rem_euclid(360.0)),
-        di: to_microdegrees(spacing_deg) as u32,
-        dj: to_microdegrees(spacing_deg) as u32,
+        lat_first: convert_to_microdegrees(north),
+        lon_first: convert_to_microdegrees(west.rem_euclid(360.0)),
+        lat_last: convert_to_microdegrees(north - spacing_deg * f64::from(row_count - 1)),
+        lon_last: convert_to_microdegrees((west + spacing_deg * f64::from(column_count - 1)).rem_euclid(360.0)),
+        di: convert_to_microdegrees(spacing_deg) as u32,
+        dj: convert_to_microdegrees(spacing_deg) as u32,
         scanning_mode: 0,
     })
+}
+
+/// Creates a 3 km grid in HRRR's projection, whose first point is its south-west corner.
+pub fn create_lambert_grid(first_lat: f64, first_lng: f64, column_count: u32, row_count: u32) -> GridDefinition {
+    GridDefinition::LambertConformal(LambertConformalGrid {
+        core: ProjectedGridCore {
+            number_of_points: column_count * row_count,
+            shape_of_earth: 6,
+            scale_factor_radius: 0,
+            scaled_value_radius: 0,
+            scale_factor_major_axis: 0,
+            scaled_value_major_axis: 0,
+            scale_factor_minor_axis: 0,
+            scaled_value_minor_axis: 0,
+            nx: column_count,
+            ny: row_count,
+            lat_first: convert_to_microdegrees(first_lat),
+            lon_first: convert_to_microdegrees(first_lng.rem_euclid(360.0)),
+            resolution_and_component_flags: 0x08,
+            dx: 3_000_000,
+            dy: 3_000_000,
+            scanning_mode: 64,
+        },
+        lat_d: 38_500_000,
+        lon_v: 262_500_000,
+        projection_center_flag: 0,
+        latin1: 38_500_000,
+        latin2: 38_500_000,
+        lat_southern_pole: 0,
+        lon_southern_pole: 0,
+    })
+}
+
+fn convert_to_microdegrees(degrees: f64) -> i32 {
+    (degrees * 1e6).round() as i32
 }
 
 impl GribMessage {

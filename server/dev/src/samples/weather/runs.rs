@@ -8,6 +8,7 @@ use ambermile_server::weather::StepValues;
 use ambermile_server::weather::forecast::{ForecastRun, ForecastStep};
 use ambermile_server::weather::grid::{Grid, Projection};
 use chrono::{DateTime, DurationRound, TimeDelta, Utc};
+use uuid::Uuid;
 
 use crate::samples::SAMPLE_ATTRIBUTION;
 
@@ -48,7 +49,13 @@ impl RunLayout {
             let valid_at = self.base_time + TimeDelta::hours(hour);
             ForecastStep::from_fn(valid_at, &grid, |index| get_values(get_coordinate(index), valid_at))
         });
-        Arc::new(ForecastRun { attribution: SAMPLE_ATTRIBUTION.to_owned(), run_at, grid, steps: steps.collect() })
+        Arc::new(ForecastRun {
+            id: Uuid::new_v4(),
+            attribution: SAMPLE_ATTRIBUTION.to_owned(),
+            run_at,
+            grid,
+            steps: steps.collect(),
+        })
     }
 }
 
