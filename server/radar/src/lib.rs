@@ -12,4 +12,5 @@ mod tile;
 pub use self::grid::Grid;
 pub use self::raster::Raster;
 pub use self::render::{Layer, render_tile};
-pub use self::tile::{MAX_ZOOM, TILE_SIZE, Tile};
+use self::tile::TILE_SIZE;
+pub use self::tile::{MAX_ZOOM, Tile};

@@ -71,8 +71,7 @@ async fn insert_code(state: &AppState, email: &Address, code: &str) -> ApiResult
 
     let transaction = begin_identity_transaction(&state.database, &email_hmac).await?;
     let send_times = list_send_times(&transaction, &email_hmac).await?;
-    check_quota(&DAILY_QUOTA, &send_times, now)?;
-    check_quota(&HOURLY_QUOTA, &send_times, now)?;
+    check_quotas(&send_times, now)?;
     let row = ActiveModel {
         id: NotSet,
         email_hmac: Set(email_hmac),
@@ -98,9 +97,14 @@ async fn list_send_times(transaction: &DatabaseTransaction, email_hmac: &[u8]) -
         .await
 }
 
-fn check_quota(quota: &Quota, send_times: &[DateTime<Utc>], now: DateTime<Utc>) -> ApiResult<()> {
-    match send_times.get(quota.code_count - 1).map(|&sent_at| sent_at + quota.window) {
-        Some(available_at) if available_at > now => {
+/// Fails with the quota that frees up last.
+fn check_quotas(send_times: &[DateTime<Utc>], now: DateTime<Utc>) -> ApiResult<()> {
+    let availability_times = [HOURLY_QUOTA, DAILY_QUOTA].into_iter().filter_map(|quota| {
+        let oldest_counted_time = *send_times.get(quota.code_count - 1)?;
+        Some((oldest_counted_time + quota.window, quota))
+    });
+    match availability_times.max_by_key(|&(available_at, _)| available_at) {
+        Some((available_at, quota)) if available_at > now => {
             let (code_count, window_s) = (quota.code_count, quota.window.num_seconds());
             let message = format!("email has reached its limit of {code_count} codes in {window_s} s");
             let retry_after = (available_at - now).to_std().unwrap_or_default();
