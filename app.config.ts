@@ -60,6 +60,8 @@ const config: ExpoConfig = {
         androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
       },
     ],
+    // This plugin uploads source maps, and fails the build without a token.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],
   experiments: { typedRoutes: true },
 };

@@ -3,6 +3,7 @@ import { SESSION_STORAGE_KEY, type DeviceSession } from '@/lib/stores/session';
 
 import { FakeConnectivity } from './FakeConnectivity';
 import { FakeCrashReporter } from './FakeCrashReporter';
+import { FakeLiveConnection } from './FakeLiveConnection';
 import { FakeLocation, type FakePosition } from './FakeLocation';
 import { FakePushGateway } from './FakePushGateway';
 import { FakeSecureStorage } from './FakeSecureStorage';
@@ -21,6 +22,7 @@ export interface FakeServices {
   location: FakeLocation;
   connectivity: FakeConnectivity;
   secureStorage: FakeSecureStorage;
+  liveConnection: FakeLiveConnection;
   pushGateway: FakePushGateway;
   crashReporter: FakeCrashReporter;
   speech: FakeSpeech;
@@ -41,6 +43,7 @@ export function createFakeServices({
     location: new FakeLocation(position, permission),
     connectivity: new FakeConnectivity(isOnline),
     secureStorage,
+    liveConnection: new FakeLiveConnection(),
     pushGateway: new FakePushGateway(),
     crashReporter: new FakeCrashReporter(),
     speech: new FakeSpeech(),

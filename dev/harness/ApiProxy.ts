@@ -11,6 +11,8 @@ export type RouteStub =
   | 'network_error'
   /** Lets the server handle the request, then closes the connection without answering. */
   | 'lose_response'
+  /** Lets the server handle the request, then delays the response until this function resolves. */
+  | (() => Promise<void>)
   | { status?: number; headers?: Record<string, string>; json: unknown };
 
 /** An HTTP and WebSocket proxy between the app and the server, which records requests and can stub any route. */
@@ -45,6 +47,16 @@ export class ApiProxy {
 
   restoreRoute(route: string): void {
     this.stubs.delete(route);
+  }
+
+  /** Resolves once the server has answered the next request to `route`, with a function that passes the answer on. */
+  holdNextResponse(route: string): Promise<() => void> {
+    return new Promise((resolve) => {
+      this.stubRoute(route, () => {
+        this.restoreRoute(route);
+        return new Promise((releaseResponse) => resolve(releaseResponse));
+      });
+    });
   }
 
   /** Returns the URL of each request to `route` since the last reset. */
@@ -84,8 +96,9 @@ export class ApiProxy {
 
   private async handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
     const stub = this.interceptRequest(request);
-    if (stub === undefined) {
+    if (stub === undefined || typeof stub === 'function') {
       const upstreamResponse = await this.forwardRequest(request);
+      await stub?.();
       upstreamResponse.pipe(response.writeHead(upstreamResponse.statusCode ?? 502, upstreamResponse.headers));
     } else if (stub === 'lose_response') {
       await buffer(await this.forwardRequest(request));

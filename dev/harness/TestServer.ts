@@ -14,6 +14,7 @@ import { TestUser } from './TestUser';
 
 const TARGET_DIRECTORY = process.env.CARGO_TARGET_DIR ?? path.join(__dirname, '../../server/target');
 const EXECUTABLE_PATH = path.resolve(TARGET_DIRECTORY, 'debug/ambermile-dev');
+const DATABASE_URL = process.env.DATABASE_URL || 'postgres://localhost';
 
 export type SampleKind = 'incidents' | 'weather' | 'alerts' | 'radar';
 
@@ -27,12 +28,24 @@ export class TestServer {
   readonly proxy = new ApiProxy();
   readonly client = createClient();
   private child: ChildProcess | undefined;
+  private databaseName = '';
 
   async start(omittedSamples: SampleKind[]): Promise<void> {
     const omitArguments = omittedSamples.flatMap((kind) => ['--omit-samples', kind]);
-    const serverArguments = ['--temporary-database', '--listen-address', '127.0.0.1:0', ...omitArguments];
     // Jest gives each test file a copy of `process.env`, which `spawn` does not read by default.
-    const child = spawn(EXECUTABLE_PATH, serverArguments, { env: process.env });
+    await this.startProcess(['--temporary-database', ...omitArguments], process.env);
+  }
+
+  /** Starts as a second instance on the database of `peer`, without sample data. Stop it before `peer`. */
+  async startAsPeerOf(peer: TestServer): Promise<void> {
+    const databaseUrl = new URL(DATABASE_URL);
+    databaseUrl.pathname = `/${peer.databaseName}`;
+    const env = { ...process.env, DATABASE_URL: databaseUrl.href };
+    await this.startProcess(['--omit-samples', 'incidents,weather,alerts,radar'], env);
+  }
+
+  private async startProcess(serverArguments: string[], env: NodeJS.ProcessEnv): Promise<void> {
+    const child = spawn(EXECUTABLE_PATH, ['--listen-address', '127.0.0.1:0', ...serverArguments], { env });
     this.child = child;
 
     const port = await new Promise<number>((resolve, reject) => {
@@ -41,8 +54,9 @@ export class TestServer {
       child.on('error', (error) => reject(new Error(`${error.message}; run "npm run build:dev-server"`)));
       child.on('close', (exitCode) => reject(new Error(`ambermile-dev exited with code ${exitCode}: ${errorOutput}`)));
       createInterface(child.stdout).on('line', (line) => {
-        const match = /^listening on http:\/\/127\.0\.0\.1:(\d+)/.exec(line);
+        const match = /^listening on http:\/\/127\.0\.0\.1:(\d+) with database (\S+)/.exec(line);
         if (match) {
+          this.databaseName = match[2];
           resolve(Number(match[1]));
         }
       });

@@ -3,11 +3,10 @@ import Constants from 'expo-constants';
 
 import { createNativeMap } from '@/components/map/native/createNativeMap';
 import { readApiUrl } from '@/lib/api/apiUrl';
+import { createLiveServices } from '@/lib/live/createLiveServices';
 import type { Services } from '@/lib/services';
 import { createDeviceServices } from '@/lib/services/native';
 import { Root } from '@/Root';
-
-import { FakePushGateway } from '../fakes/FakePushGateway';
 
 /** The development server runs beside Metro, and the phone has just loaded this bundle from Metro's host. */
 function resolveApiUrl(): string {
@@ -23,10 +22,10 @@ const apiUrl = resolveApiUrl();
 
 const services: Services = {
   ...createDeviceServices(apiUrl),
+  ...createLiveServices(apiUrl),
   apiUrl,
   // The default provider is Google on Android, and Apple, which needs no key, on iOS.
   MapView: createNativeMap(Constants.expoConfig?.extra?.hasIosMapsKey ? 'google' : undefined),
-  pushGateway: new FakePushGateway(),
   crashReporter: { captureError: (error) => console.error(error) },
 };
 

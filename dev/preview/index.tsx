@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import { readApiUrl } from '@/lib/api/apiUrl';
+import { createLiveServices } from '@/lib/live/createLiveServices';
 import type { Services } from '@/lib/services';
 import { Root } from '@/Root';
 
@@ -14,9 +15,12 @@ maybeCompleteAuthSession();
 
 window.fakeServices = createFakeServices(window.previewOptions ?? {});
 
+const apiUrl = window.previewOptions?.apiUrl ?? readApiUrl();
+
 const services: Services = {
   ...window.fakeServices,
-  apiUrl: window.previewOptions?.apiUrl ?? readApiUrl(),
+  ...createLiveServices(apiUrl),
+  apiUrl,
   MapView: PreviewMap,
   // A browser test moves the fake phone itself.
   location: replayTrackInDriveMode(window.fakeServices.location, window.previewOptions ? [] : SAMPLE_DRIVE_TRACK),

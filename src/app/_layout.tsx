@@ -8,6 +8,8 @@ import { ToastHost } from '@/components/ui';
 import { HEADER_OPTIONS, NAVIGATION_THEME } from '@/constants/navigationTheme';
 import { colors } from '@/constants/theme';
 
+export { RecoveryScreen as ErrorBoundary } from '@/components/RecoveryScreen';
+
 /** Puts the tabs under any screen that a link opens. */
 export const unstable_settings = { anchor: '(tabs)' };
 

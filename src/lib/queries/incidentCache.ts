@@ -1,10 +1,10 @@
 /** Reads and edits the cached `GET /incidents` answers, of which there is one per viewport. */
 
-import { notifyManager, useQueryClient, type Query, type QueryClient } from '@tanstack/react-query';
+import { notifyManager, useQueryClient, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import type { IncidentList, IncidentSummary } from '@/lib/api/generated';
-import { containsCoordinate, type BoundingBox } from '@/lib/geo';
+import { containsCoordinate, formatBoundingBox, type BoundingBox } from '@/lib/geo';
 
 export const VIEWPORT_INCIDENTS_KEY = ['viewportIncidents'] as const;
 
@@ -14,6 +14,22 @@ export interface ViewportAnswer extends IncidentList {
 
 export interface CachedViewportAnswer extends ViewportAnswer {
   updatedAtMs: number;
+}
+
+/** Returns the new incidents of `answer`, or the same array if they do not change. */
+type IncidentsUpdate = (answer: ViewportAnswer) => IncidentSummary[];
+
+/** One log for each request in flight. */
+const updateLogs = new Set<IncidentsUpdate[]>();
+
+export function getViewportKey(bbox: BoundingBox | null): QueryKey {
+  return [...VIEWPORT_INCIDENTS_KEY, bbox && formatBoundingBox(bbox)];
+}
+
+function applyUpdate(answer: ViewportAnswer, update: IncidentsUpdate): ViewportAnswer {
+  const incidents = update(answer);
+  if (incidents === answer.incidents) return answer;
+  return { ...answer, incidents, totalCount: answer.totalCount + incidents.length - answer.incidents.length };
 }
 
 function findViewportQueries(queryClient: QueryClient): Query<ViewportAnswer>[] {
@@ -35,18 +51,24 @@ export function useCachedAnswers(): CachedViewportAnswer[] {
   );
 }
 
-function updateCachedAnswers(
-  queryClient: QueryClient,
-  getIncidents: (answer: ViewportAnswer) => IncidentSummary[],
-): void {
-  for (const { queryKey, state } of findViewportQueries(queryClient)) {
-    if (!state.data) continue;
-    const incidents = getIncidents(state.data);
-    if (incidents === state.data.incidents) continue;
-    const totalCount = state.data.totalCount + incidents.length - state.data.incidents.length;
-    // One changed incident does not make the rest of the answer newer, so `updatedAt` stays.
-    queryClient.setQueryData(queryKey, { ...state.data, incidents, totalCount }, { updatedAt: state.dataUpdatedAt });
+function updateCachedAnswers(queryClient: QueryClient, update: IncidentsUpdate): void {
+  updateLogs.forEach((updateLog) => updateLog.push(update));
+  for (const query of findViewportQueries(queryClient)) {
+    const { state } = query;
+    const answer = state.data && applyUpdate(state.data, update);
+    if (answer === state.data) continue;
+    // One changed incident says nothing about the rest of the answer, so its age and any failure stay.
+    queryClient.setQueryData(query.queryKey, answer, { updatedAt: state.dataUpdatedAt });
+    query.setState({ status: state.status, error: state.error, isInvalidated: state.isInvalidated });
   }
+}
+
+/** Repeats on the result of `fetchAnswer` the updates made during its request, which the result may predate. */
+export async function fetchWithConcurrentUpdates(fetchAnswer: () => Promise<ViewportAnswer>): Promise<ViewportAnswer> {
+  const updateLog: IncidentsUpdate[] = [];
+  updateLogs.add(updateLog);
+  const answer = await fetchAnswer().finally(() => updateLogs.delete(updateLog));
+  return updateLog.reduce(applyUpdate, answer);
 }
 
 /** Replaces `incident` in, or adds it to, every cached viewport that contains it. */

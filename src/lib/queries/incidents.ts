@@ -13,25 +13,25 @@ import { zIncidentSummary } from '@/lib/api/generated/zod.gen';
 import { useSession } from '@/lib/stores/session';
 
 import { ACCOUNT_KEY } from './account';
-import { removeCachedIncident, upsertCachedIncident, VIEWPORT_INCIDENTS_KEY } from './incidentCache';
+import { removeCachedIncident, upsertCachedIncident } from './incidentCache';
 
 const REFETCH_INTERVAL_MS = 30_000;
-const ROUTE_KEY = [{ _id: 'getRoute' }];
+
+export const INCIDENT_KEY = ['incident'] as const;
+export const ROUTE_KEY = ['route'] as const;
 
 /** The key ends in `userId` because `isOwn` and `ownVote` depend on who asks. */
 function getIncidentKey(incidentId: string, userId: string | undefined): unknown[] {
-  return ['incident', incidentId, userId];
+  return [...INCIDENT_KEY, incidentId, userId];
 }
 
 export function invalidateIncident(queryClient: QueryClient, incidentId: string): void {
-  void queryClient.invalidateQueries({ queryKey: ['incident', incidentId] });
+  void queryClient.invalidateQueries({ queryKey: [...INCIDENT_KEY, incidentId] });
 }
 
 function invalidateIncidentLists(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: ACCOUNT_KEY });
   void queryClient.invalidateQueries({ queryKey: ROUTE_KEY });
-  // A viewport request that started before the change would undo it on the map.
-  void queryClient.refetchQueries({ queryKey: VIEWPORT_INCIDENTS_KEY, fetchStatus: 'fetching' });
 }
 
 /** Applies `incident`, as the server returned it to `userId` after a change, to every screen that shows it. */

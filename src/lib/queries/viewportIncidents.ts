@@ -10,13 +10,11 @@ import { mergeCachedAnswers, type CachedIncidents } from '@/lib/map/cachedIncide
 import { getCurrentStatus } from '@/lib/reports/rules';
 import { useLiveViewportStore } from '@/lib/stores/liveViewport';
 
-import { useCachedAnswers, VIEWPORT_INCIDENTS_KEY, type ViewportAnswer } from './incidentCache';
+import { fetchWithConcurrentUpdates, getViewportKey, useCachedAnswers, type ViewportAnswer } from './incidentCache';
 import { useCacheSlot } from './persistence';
 import { getLoadStatus, type LoadStatus } from './remoteData';
 
 const POLL_INTERVAL_MS = 30_000;
-/** Live events do not carry `isProviderDataStale`, so a slow refresh continues beside them. */
-const SUBSCRIBED_POLL_INTERVAL_MS = 5 * 60_000;
 const NO_INCIDENTS: CachedIncidents = { incidents: [], updatedAtMs: 0, isComplete: false };
 
 export interface ViewportIncidents {
@@ -38,7 +36,7 @@ async function fetchViewportAnswer(bbox: BoundingBox, signal: AbortSignal): Prom
   return { ...data, bbox };
 }
 
-function usePublishLiveViewport(bbox: string | null): void {
+function usePublishLiveViewport(bbox: BoundingBox | null): void {
   useEffect(() => {
     if (bbox === null) return;
     useLiveViewportStore.setState({ bbox });
@@ -52,19 +50,18 @@ export function useViewportIncidents(bbox: BoundingBox | null): ViewportIncident
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const now = useNow();
-  const pollIntervalMs = useLiveViewportStore((state) =>
-    state.isSubscribed ? SUBSCRIBED_POLL_INTERVAL_MS : POLL_INTERVAL_MS,
-  );
+  const isSubscribed = useLiveViewportStore((state) => state.isSubscribed);
 
-  const queryKey = [...VIEWPORT_INCIDENTS_KEY, bbox && formatBoundingBox(bbox)];
+  const queryKey = getViewportKey(bbox);
   const result = useQuery({
     queryKey,
-    queryFn: bbox ? ({ signal }) => fetchViewportAnswer(bbox, signal) : skipToken,
+    queryFn: bbox ? ({ signal }) => fetchWithConcurrentUpdates(() => fetchViewportAnswer(bbox, signal)) : skipToken,
     enabled: isFocused,
-    refetchInterval: pollIntervalMs,
+    // Events keep a good answer current, but they cannot replace one that failed.
+    refetchInterval: ({ state }) => (isSubscribed && state.status !== 'error' ? false : POLL_INTERVAL_MS),
   });
   useCacheSlot('viewport', queryKey, result);
-  usePublishLiveViewport(isFocused && bbox ? formatBoundingBox(bbox) : null);
+  usePublishLiveViewport(isFocused ? bbox : null);
 
   const { data, dataUpdatedAt } = result;
   const omittedCount = data ? data.totalCount - data.incidents.length : 0;
@@ -76,7 +73,7 @@ export function useViewportIncidents(bbox: BoundingBox | null): ViewportIncident
     () => known.incidents.filter((incident) => getCurrentStatus(incident, now) === 'active'),
     [known.incidents, now],
   );
-  const isOverdue = result.isFetching && now.getTime() - dataUpdatedAt > 2 * pollIntervalMs;
+  const isOverdue = result.isFetching && now.getTime() - dataUpdatedAt > 2 * POLL_INTERVAL_MS;
 
   return {
     incidents,

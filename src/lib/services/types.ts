@@ -1,4 +1,4 @@
-import type { ReportNotification } from '@/lib/api/generated';
+import type { LiveClientMessage, LiveServerMessage, ReportNotification } from '@/lib/api/generated';
 
 import type { MapComponent } from './map';
 
@@ -38,6 +38,17 @@ export interface SecureStorage {
   removeItem(key: string): Promise<void>;
 }
 
+export type LiveEvent = LiveServerMessage | { type: 'connected' } | { type: 'disconnected' };
+
+export interface LiveConnection {
+  /** Connects, and reconnects after each failure until `close`. */
+  open(): void;
+  close(): void;
+  /** Discards `message` and returns false while disconnected. */
+  send(message: LiveClientMessage): boolean;
+  onEvent(listener: (event: LiveEvent) => void): Unsubscribe;
+}
+
 export interface PushGateway {
   /** Selects the user whose notifications arrive, by session token; null selects none. */
   register(token: string | null): void;
@@ -61,6 +72,7 @@ export interface Services {
   location: LocationService;
   connectivity: ConnectivityService;
   secureStorage: SecureStorage;
+  liveConnection: LiveConnection;
   pushGateway: PushGateway;
   crashReporter: CrashReporter;
   speech: SpeechService;

@@ -1,8 +1,10 @@
 import { create } from 'zustand';
 
+import type { BoundingBox } from '@/lib/geo';
+
 interface LiveViewportState {
-  /** The `bbox` parameter of the incidents on screen, or null when no screen shows any. */
-  bbox: string | null;
+  /** The viewport of the incidents on screen, or null when no screen shows any. */
+  bbox: BoundingBox | null;
   /** True while the WebSocket delivers changes for `bbox`, which makes polling unnecessary. */
   isSubscribed: boolean;
 }
