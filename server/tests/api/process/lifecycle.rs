@@ -4,9 +4,9 @@ use sea_orm_migration::MigratorTrait;
 use tokio::io::{AsyncReadExt, AsyncWriteExt};
 use tokio::net::TcpStream;
 
-use super::TestCluster;
+use super::{TestCluster, fetch_metrics};
 use crate::support::process::ServerProcess;
-use crate::support::{create_client, wait_until};
+use crate::support::wait_until;
 
 #[tokio::test]
 async fn migrate_command_leaves_no_pending_migration() {
@@ -58,8 +58,7 @@ async fn metrics_count_requests_by_route_template() {
     let server = ServerProcess::start(cluster.build_command().env("METRICS_ADDRESS", "127.0.0.1:0")).await;
     server.get("/geocode?q=paris").await;
 
-    let metrics_url = server.find_logged_url("serving metrics on ").unwrap();
-    let metrics = create_client().get(metrics_url).send().await.unwrap().text().await.unwrap();
+    let metrics = fetch_metrics(&server).await;
 
     assert!(metrics.contains(r#"http_request_duration_seconds_count{route="/geocode",status="200"} 1"#), "{metrics}");
 }
