@@ -15,7 +15,7 @@ use ambermile_dev::routes::{DevState, build_dev_router};
 use ambermile_dev::samples::{SampleKind, Samples};
 use ambermile_server::config::Environment;
 use ambermile_server::state::{AppState, Dependencies};
-use ambermile_server::{database, feeds, geocode, jobs, router, serve, telemetry};
+use ambermile_server::{database, feeds, jobs, router, serve, telemetry};
 use axum::http::HeaderValue;
 use chrono::{DateTime, Utc};
 use clap::{Parser, ValueEnum};
@@ -73,13 +73,12 @@ async fn run_with_database(arguments: Arguments) -> anyhow::Result<()> {
 }
 
 async fn run_server(arguments: Arguments, database_options: &PgConnectOptions) -> anyhow::Result<()> {
-    let gazetteer_preload = tokio::task::spawn_blocking(geocode::preload_gazetteer);
     let listener = serve::bind_listener(arguments.listen_address).await?;
     let listen_url = format!("http://{}", listener.local_addr()?);
     let public_url = arguments.public_url.as_ref().unwrap_or(&listen_url);
     let (issuer_router, oidc_config) = create_fake_issuer(public_url)?;
     let mut config = create_app_config(public_url)?;
-    config.oidc = oidc_config;
+    config.oidc = Some(oidc_config);
 
     let is_development_database = claim_empty_database(database_options).await?;
     let database = database::open_pool(database_options.clone(), POOL_SIZE).await?;
@@ -103,7 +102,6 @@ async fn run_server(arguments: Arguments, database_options: &PgConnectOptions) -
     samples.publish_all(&app).await;
     let dev_state = Arc::new(DevState { app: app.clone(), clock, mailer, samples });
     app.spawn_until_shutdown(refresh_samples(dev_state.clone()));
-    gazetteer_preload.await?;
 
     let router =
         router::build_router(&app).merge(build_dev_router(dev_state)).merge(issuer_router).layer(create_cors_layer());

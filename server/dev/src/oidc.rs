@@ -31,12 +31,12 @@ const ID_TOKEN_LIFETIME_S: i64 = 3600;
 
 /// Returns the issuer's routes, to be served at `public_url`, and the settings that make the server use it.
 /// `OIDC_ALLOWED_REDIRECT_URIS` adds app addresses, such as the browser preview's.
-pub fn create_fake_issuer(public_url: &str) -> anyhow::Result<(Router, Option<OidcConfig>)> {
+pub fn create_fake_issuer(public_url: &str) -> anyhow::Result<(Router, OidcConfig)> {
     let issuer = FakeIssuer::new(public_url)?;
     let mut config = issuer.build_client_config();
     let additional_uris: String = Environment::PROCESS.read_or_default("OIDC_ALLOWED_REDIRECT_URIS", "")?;
     config.allowed_redirect_uris.extend(additional_uris.split_terminator(',').map(str::to_owned));
-    Ok((issuer.build_router(), Some(config)))
+    Ok((issuer.build_router(), config))
 }
 
 pub struct FakeIssuer {

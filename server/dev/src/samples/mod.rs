@@ -52,9 +52,5 @@ impl Samples {
 }
 
 pub fn build_routes() -> Router<Arc<DevState>> {
-    Router::new()
-        .merge(alerts::build_routes())
-        .merge(incidents::build_routes())
-        .merge(radar::build_routes())
-        .merge(weather::build_routes())
+    Router::new().merge(alerts::build_routes()).merge(incidents::build_routes()).merge(weather::build_routes())
 }

@@ -6,12 +6,10 @@ use std::sync::{Arc, LazyLock};
 use ambermile_server::radar::rules::FRAME_INTERVAL;
 use ambermile_server::radar::{Grid, Product, Scan};
 use ambermile_server::state::SharedState;
-use axum::Router;
 use chrono::{DateTime, DurationRound, Utc};
 use parking_lot::Mutex;
 
 use super::{CHICAGO, SAMPLE_ATTRIBUTION};
-use crate::routes::DevState;
 
 const GRID: Grid = Grid {
     column_count: 480,
@@ -62,10 +60,6 @@ impl RadarSamples {
         app.radar.publish_scans("sample-radar", SAMPLE_ATTRIBUTION, scans, app.clock.now());
         Ok(())
     }
-}
-
-pub fn build_routes() -> Router<Arc<DevState>> {
-    Router::new()
 }
 
 fn create_scans(newest_frame_time: DateTime<Utc>, age_frames: usize) -> [Arc<Scan>; 2] {
