@@ -9,7 +9,7 @@ export interface ScenePalette {
 
 export const CLEAR_PALETTES: Record<DayPeriod, ScenePalette> = {
   dawn: { sky: ['#1b2347', '#6a5582', '#f6b27a'], hills: ['#7a5a72', '#3f2f49', '#20171f'] },
-  day: { sky: ['#123f78', '#2f6fae', '#b4d6e6'], hills: ['#5f8ba6', '#37605c', '#22301f'] },
+  day: { sky: ['#123f78', '#28629e', '#b4d6e6'], hills: ['#5f8ba6', '#37605c', '#22301f'] },
   dusk: { sky: ['#22152f', '#853d42', '#f4a640'], hills: ['#7d4644', '#40252e', '#211517'] },
   night: { sky: ['#060918', '#131c3d', '#35406e'], hills: ['#1f274b', '#14182f', '#0f0e18'] },
 };

@@ -16,6 +16,9 @@ import { formatDistance } from '@/lib/units';
 
 import { LocationColumn } from './LocationColumn';
 
+/** Leaves the search bar and some of the map visible on a small phone. */
+const MAX_HEIGHT_RATIO = 0.7;
+
 interface DestinationPanelProps {
   destination: Destination;
   onHeightChange: (height: number) => void;
@@ -40,6 +43,7 @@ export function DestinationPanel({ destination, onHeightChange }: DestinationPan
 
   return (
     <Sheet
+      maxHeightRatio={MAX_HEIGHT_RATIO}
       onHeightChange={onHeightChange}
       collapsibleHeader={
         <SheetHeader

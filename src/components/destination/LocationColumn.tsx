@@ -6,7 +6,6 @@ import { WeatherIcon } from '@/components/weather/WeatherIcon';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { CONDITION_STYLES } from '@/constants/weatherConditions';
 import type { AlertList, WeatherSnapshot } from '@/lib/api/generated';
-import { joinDetails } from '@/lib/formatting';
 import type { RoleLocation } from '@/lib/hooks/useRoleLocation';
 import type { LoadStatus, RemoteData } from '@/lib/queries/remoteData';
 import { useUnits } from '@/lib/stores/settings';
@@ -40,9 +39,15 @@ function WeatherSummary({ weather: { data, status } }: { weather: RemoteData<Wea
         <Text variant="reading">{formatTemperature(tempC, units)}</Text>
         <WeatherIcon condition={condition} dayPeriod={dayPeriod} size={32} />
       </View>
-      <Text variant="secondary">
-        {joinDetails(condition && CONDITION_STYLES[condition].label, windMs !== null && formatSpeed(windMs, units))}
-      </Text>
+      <View style={styles.detailRow}>
+        {condition && <Text variant="secondary">{CONDITION_STYLES[condition].label}</Text>}
+        {windMs !== null && (
+          <View style={styles.wind}>
+            <Icon name="weather-windy" size={13} color={colors.textSecondary} />
+            <Text variant="secondary">{formatSpeed(windMs, units)}</Text>
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -118,7 +123,9 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   summary: { flexGrow: 1, gap: 2, paddingHorizontal: spacing.md, paddingTop: spacing.md },
   missingSummary: { minHeight: 72, justifyContent: 'flex-end', gap: spacing.sm },
-  temperatureRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  temperatureRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  detailRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.xs },
+  wind: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   ratingRow: {
     flexDirection: 'row',
     alignItems: 'center',

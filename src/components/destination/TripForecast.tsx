@@ -74,7 +74,8 @@ export function TripForecast({ route: { departures, assumedSpeedMs } }: { route:
           iconColor={toneColors[ratingStyle.tone]}
           title={describeDeparture(selected, units)}
           subtitle={joinDetails(
-            `Leaving ${startPhrase} and averaging ${formatSpeed(assumedSpeedMs, units)}`,
+            `Leaving ${startPhrase}`,
+            `${formatSpeed(assumedSpeedMs, units)} average`,
             selected.worstPoint && !selected.isFullyCovered && 'part of the way has no forecast',
           )}
         />

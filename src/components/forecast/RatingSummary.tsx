@@ -46,7 +46,7 @@ export function RatingSummary({ forecast, caption }: RatingSummaryProps): ReactE
         </Text>
       </View>
       <Text variant="paragraph" align="center">
-        {rating ? `${describeForecast(forecast)} in the next 3 hours` : "We can't rate the next 3 hours. Take care."}
+        {rating ? `${describeForecast(forecast)} in the next 3 hours` : "We can't rate the next 3 hours"}
       </Text>
       <Text variant="secondary" align="center">
         {caption}

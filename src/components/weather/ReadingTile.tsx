@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     backgroundColor: applyOpacity(colors.surface, 0.86),
   },
   sharedWidth: { flex: 1 },
-  contentWidth: { minWidth: '32%', maxWidth: '40%' },
+  contentWidth: { minWidth: '32%', maxWidth: '40%', paddingHorizontal: spacing.sm },
 });

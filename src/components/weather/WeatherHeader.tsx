@@ -31,6 +31,8 @@ export function WeatherHeader({ location, weather, onBack }: WeatherHeaderProps)
   const isLoading = status === 'loading';
   const snapshot = isLoading ? undefined : weather.data;
   const hasFailed = !isLoading && !snapshot;
+  // A current answer can still come from a model run that is too old to rate.
+  const isSourceStale = status === 'current' && !snapshot?.stationId && !snapshot?.drivingForecast.rating;
 
   return (
     <View
@@ -67,7 +69,7 @@ export function WeatherHeader({ location, weather, onBack }: WeatherHeaderProps)
         </View>
         {snapshot && (
           <LoadStatusBadge
-            status={status}
+            status={isSourceStale ? 'stale' : status}
             label={`Updated ${formatAge(snapshot.updatedAt, now)}`}
             onRefresh={refresh}
           />

@@ -1,12 +1,9 @@
 import { useMemo } from 'react';
 
-import { roundCoordinate, type Coordinate } from '@/lib/geo';
+import type { Coordinate } from '@/lib/geo';
 import { useDestinationStore } from '@/lib/stores/destination';
 import { usePosition } from '@/lib/stores/position';
 import { useMapCenter } from '@/lib/stores/viewport';
-
-/** About 100 m, so that GPS jitter causes few requests and the exact position stays on the device. */
-const ORIGIN_STEP_DEG = 0.001;
 
 interface Origin {
   point: Coordinate;
@@ -18,7 +15,7 @@ export function useOrigin(): Origin {
   const position = usePosition();
   const fallbackOrigin = useDestinationStore((state) => state.fallbackOrigin);
   const mapCenter = useMapCenter();
-  const { lat, lng } = roundCoordinate(position ?? fallbackOrigin ?? mapCenter, ORIGIN_STEP_DEG);
+  const { lat, lng } = position ?? fallbackOrigin ?? mapCenter;
   const point = useMemo(() => ({ lat, lng }), [lat, lng]);
   return { point, isMapCenter: position === null };
 }

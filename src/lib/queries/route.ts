@@ -2,11 +2,13 @@ import { useMemo } from 'react';
 
 import { getRoute, type RouteSummary } from '@/lib/api/generated';
 import { expireRoute } from '@/lib/destination/expiry';
-import { measureDistanceM, type Coordinate } from '@/lib/geo';
+import { measureDistanceM, roundCoordinate, type Coordinate } from '@/lib/geo';
 import { useNow } from '@/lib/hooks/useNow';
 
 import { useRemoteData, type RemoteData, type Resource } from './remoteData';
 
+/** About 100 m, so that GPS jitter causes few requests and the exact position stays on the device. */
+const ORIGIN_STEP_DEG = 0.001;
 const MAX_FALLBACK_DISTANCE_M = 5000;
 
 interface RouteEndpoints {
@@ -36,7 +38,10 @@ const ROUTE: Resource<RouteEndpoints, Route> = {
 };
 
 export function useRouteSummary(origin: Coordinate, destination: Coordinate | null): RemoteData<Route> {
-  const endpoints = destination && { origin, destination: { lat: destination.lat, lng: destination.lng } };
+  const endpoints = destination && {
+    origin: roundCoordinate(origin, ORIGIN_STEP_DEG),
+    destination: { lat: destination.lat, lng: destination.lng },
+  };
   const route = useRemoteData(ROUTE, endpoints, 'route');
   const now = useNow();
   const data = useMemo(() => route.data && expireRoute(route.data, route.ageMs, now), [route.data, route.ageMs, now]);

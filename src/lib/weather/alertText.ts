@@ -13,6 +13,7 @@ const PRODUCT_CODE = /^[A-Z0-9]{6}\n\n/;
 const BLOCK_SEPARATOR = /\n\s*\n|\n(?= *[*-] |\.[A-Z][A-Z ]+\.{3})/;
 /** "* WHAT...", ".TONIGHT..." or "HAZARD...", then the section's text. */
 const SECTION = /^(?:\* |\.)?([A-Z][A-Z /]{2,39})\.{3}([^]*)$/;
+const WEEKDAY = /\b(mon|tue|wed|thu|fri|sat|sun)\b/g;
 const LIST_MARKER = /^[*-] /;
 /** A headline is enclosed in ellipses. */
 const HEADLINE = /^\.{3}([^]*)\.{3}$/;
@@ -26,11 +27,15 @@ export function unwrapText(text: string): string {
     .replace(/(?<!\n|\.{3})\n(?!\n)/g, ' ');
 }
 
+function formatHeading(label: string): string {
+  return capitalizeFirstLetter(label.toLowerCase().replace(WEEKDAY, capitalizeFirstLetter));
+}
+
 function parseBlock(source: string): TextBlock[] {
   const section = SECTION.exec(source);
   if (section) {
     return [
-      { kind: 'heading', text: capitalizeFirstLetter(section[1].toLowerCase()) },
+      { kind: 'heading', text: formatHeading(section[1]) },
       { kind: 'paragraph', text: unwrapText(section[2]) },
     ];
   }
