@@ -20,9 +20,9 @@ test('turns starred labels into headings', () => {
 });
 
 test('splits forecast periods that have no blank line between them', () => {
-  const texts = parseAlertText('.TONIGHT...Gales.\n.TUE NIGHT...Calm.').map((block) => block.text);
+  const texts = parseAlertText('.TONIGHT...Gales.\n.TUE AND WED...Calm.').map((block) => block.text);
 
-  expect(texts).toEqual(['Tonight', 'Gales.', 'Tue night', 'Calm.']);
+  expect(texts).toEqual(['Tonight', 'Gales.', 'Tue and Wed', 'Calm.']);
 });
 
 test('turns dashed lines into list items', () => {
