@@ -5,7 +5,6 @@ use std::time::{Duration, Instant};
 
 use sea_orm::ActiveValue::Set;
 use sea_orm::{ActiveEnum, IntoActiveModel};
-use sqlx::Connection;
 use tokio_util::task::AbortOnDropHandle;
 
 use super::ingest::{FeedUpdate, RefreshOutcome, get_ingester};
@@ -25,7 +24,7 @@ pub async fn refresh_feed_if_due(state: &SharedState, feed: &Arc<Feed>) -> anyho
     if rules::is_refresh_due(&status, state.clock.now()) {
         refresh_feed(state, feed).await?;
     }
-    Ok(lock_connection.close().await?)
+    repository::unlock_feed(lock_connection).await
 }
 
 /// A failure of the feed itself is recorded in its row; only a database failure is returned.

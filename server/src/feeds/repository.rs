@@ -2,7 +2,7 @@ use anyhow::Context;
 use chrono::{DateTime, Utc};
 use sea_orm::ActiveValue::Set;
 use sea_orm::{ActiveModelTrait, ColumnTrait, DatabaseConnection, EntityTrait, QueryFilter, TransactionTrait};
-use sqlx::PgConnection;
+use sqlx::{Connection, PgConnection};
 
 use super::FeedConfig;
 use crate::database::open_connection;
@@ -69,6 +69,12 @@ pub async fn try_lock_feed(database: &DatabaseConnection, feed_id: &str) -> anyh
         .fetch_one(&mut connection)
         .await?;
     Ok(is_locked.then_some(connection))
+}
+
+/// Closing alone would return before PostgreSQL has released the lock.
+pub async fn unlock_feed(mut lock_connection: PgConnection) -> anyhow::Result<()> {
+    sqlx::query("SELECT pg_advisory_unlock_all()").execute(&mut lock_connection).await?;
+    Ok(lock_connection.close().await?)
 }
 
 fn create_initial_row(config: &FeedConfig) -> feed::ActiveModel {

@@ -15,7 +15,7 @@ pub fn read_schedule(record: Node, now: DateTime<Utc>) -> RecordResult<Schedule>
     let status = validity.read_child_text("validityStatus");
     let is_ended = record
         .list_descendants("lifeCycleManagement")
-        .any(|life_cycle| life_cycle.is_flag_set("end") || life_cycle.is_flag_set("cancel"));
+        .any(|life_cycle| life_cycle.read_flag("end") || life_cycle.read_flag("cancel"));
     if is_ended || matches!(status, Some("suspended" | "planned")) {
         return Ok(Schedule { periods: Vec::new() });
     }
@@ -27,8 +27,7 @@ pub fn read_schedule(record: Node, now: DateTime<Utc>) -> RecordResult<Schedule>
         // This status overrides the times. A past start is kept, because it gives the incident its age.
         return Ok(Schedule::from_interval(starts_at.filter(|starts_at| *starts_at <= now), None));
     }
-    let ends_at =
-        read_time(specification, "overallEndTime", time_zone)?.filter(|_| !validity.is_flag_set("overrunning"));
+    let ends_at = read_time(specification, "overallEndTime", time_zone)?.filter(|_| !validity.read_flag("overrunning"));
     restrict_period(create_period(starts_at, ends_at)?, specification, time_zone)
 }
 

@@ -59,7 +59,7 @@ pub trait NodeExt<'a>: Sized {
         self.list_descendants(name).find_map(Self::read_text)
     }
 
-    fn is_flag_set(self, name: &'static str) -> bool {
+    fn read_flag(self, name: &'static str) -> bool {
         matches!(self.read_child_text(name), Some("true" | "1"))
     }
 }
