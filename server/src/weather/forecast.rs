@@ -21,7 +21,7 @@ pub const MAX_STEP_INTERVAL_S: i64 = 6 * HOUR_S;
 const MAX_EXTRAPOLATION_S: i64 = HOUR_S / 2;
 
 pub struct ForecastRun {
-    /// Differs between any two sets of steps, also of the same run.
+    /// Identifies this set of steps; another download of the same run gets another id.
     pub id: Uuid,
     pub attribution: String,
     pub run_at: DateTime<Utc>,
@@ -53,7 +53,8 @@ impl ForecastStep {
         self.records
     }
 
-    #[inline]
+    /// Inlining lets the compiler skip the fields that a caller does not use.
+    #[inline(always)]
     pub fn read_values(&self, point_index: usize) -> StepValues {
         decode_record(&self.records.as_chunks().0[point_index])
     }

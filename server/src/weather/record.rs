@@ -102,7 +102,7 @@ pub fn encode_record(values: &StepValues) -> Record {
     record
 }
 
-#[inline]
+#[inline(always)]
 pub fn decode_record(record: &Record) -> StepValues {
     let mut bytes = [0; 16];
     bytes[..RECORD_BYTES].copy_from_slice(record);

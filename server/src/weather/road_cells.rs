@@ -22,7 +22,8 @@ const MAX_ZOOM: f64 = 24.0;
 /// A phone's viewport has the area of about 20 tiles of the next zoom level. Above this area, larger tiles are used.
 const MAX_VIEWPORT_AREA_TILES: f64 = 64.0;
 const MIN_TILE_LEVEL: u32 = 7;
-const MAX_SAMPLES_PER_AXIS: f64 = 4.0;
+/// At `MIN_ZOOM` these are 0.23° apart, so they reach every point of a 0.25° grid.
+const LATTICE_FRACTIONS: [f64; 3] = [1.0 / 6.0, 0.5, 5.0 / 6.0];
 
 /// The tiles of one zoom level.
 #[derive(Clone, Copy)]
@@ -110,17 +111,15 @@ pub fn build_cell_list(data: &WeatherData, grid: TileGrid, viewport: BoundingBox
     RoadCellList { cells, attribution: join_attributions(attributions), updated_at: run_times.first().copied() }
 }
 
-/// Samples the centre of a cell with its nearest station, then a lattice that is as dense as the finest grid there.
+/// Samples the centre of a cell with its nearest station. A cell that is larger than the finest grid's spacing is also
+/// sampled at the other 8 points of a 3 x 3 lattice.
 fn sample_cell(data: &WeatherData, bbox: BoundingBox, now: DateTime<Utc>) -> impl Iterator<Item = PointWeather<'_>> {
     let center = data.locate(interpolate_coordinate(bbox, 0.5, 0.5), now);
     let cell_size_m = (bbox.north - bbox.south).to_radians() * EARTH_RADIUS_M;
-    let finest_grid = center.forecasts.first().map(|forecast| forecast.run.grid);
-    let spacing_m = finest_grid.map_or(cell_size_m, |grid| grid.measure_column_spacing_m(bbox.north));
-    let samples_per_axis = (cell_size_m / spacing_m).ceil().min(MAX_SAMPLES_PER_AXIS);
-    // A lattice of one sample would repeat the centre.
-    let lattice_size = if samples_per_axis > 1.0 { samples_per_axis as u32 } else { 0 };
-    let fractions = (0..lattice_size).map(move |index| (f64::from(index) + 0.5) / samples_per_axis);
-    let lattice = iproduct!(fractions.clone(), fractions)
+    let spacing_m = center.forecasts.first().map(|forecast| forecast.run.grid.measure_column_spacing_m(bbox.north));
+    let has_several_points = spacing_m.is_some_and(|spacing_m| cell_size_m > spacing_m);
+    let lattice = iproduct!(LATTICE_FRACTIONS, LATTICE_FRACTIONS)
+        .filter(move |&fractions| has_several_points && fractions != (0.5, 0.5))
         .map(move |(north, east)| data.locate_without_station(interpolate_coordinate(bbox, north, east), now));
     iter::once(center).chain(lattice)
 }

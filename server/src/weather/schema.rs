@@ -1,5 +1,5 @@
-use chrono::{DateTime, Utc};
-use serde::{Deserialize, Serialize};
+use chrono::{DateTime, SecondsFormat, Utc};
+use serde::{Deserialize, Serialize, Serializer};
 use utoipa::{IntoParams, ToSchema};
 
 use crate::geometry::BoundingBox;
@@ -129,6 +129,7 @@ pub struct WeatherSnapshot {
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct HourlyForecast {
+    #[serde(serialize_with = "serialize_time")]
     pub starts_at: DateTime<Utc>,
     pub day_period: DayPeriod,
     #[schema(required)]
@@ -137,6 +138,11 @@ pub struct HourlyForecast {
     pub condition: Option<WeatherCondition>,
     #[schema(required)]
     pub rating: Option<Rating>,
+}
+
+/// chrono's own serialiser writes one character at a time, which is slow for 12 times a response.
+fn serialize_time<S: Serializer>(time: &DateTime<Utc>, serializer: S) -> Result<S::Ok, S::Error> {
+    serializer.serialize_str(&time.to_rfc3339_opts(SecondsFormat::Secs, true))
 }
 
 /// The next 3 hours.

@@ -1,3 +1,4 @@
+mod corrupt_files;
 mod directory_feed;
 mod fake_model;
 mod forecast_samples;

@@ -22,7 +22,7 @@ fn accounts_for_every_row() {
 
 #[test]
 #[ignore = "needs FEED_SAMPLES_DIRECTORY"]
-fn skips_exactly_the_rows_without_valid_position_for_that_reason() {
+fn counts_rows_without_valid_position() {
     for (parsed, expected) in parse_samples() {
         let is_about_position = |reason: &str| reason.starts_with("position") || reason.starts_with("latitude");
         let counts = parsed.skip_counts.iter().filter(|(reason, _)| is_about_position(reason)).map(|(_, count)| count);
