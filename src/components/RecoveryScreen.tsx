@@ -49,6 +49,7 @@ export function RecoveryScreen({ error, retry }: ErrorBoundaryProps): ReactEleme
           icon="broom"
           title="Start fresh"
           subtitle="Clears your destination and the saved weather and incidents"
+          trailing={null}
           onPress={() => reset.mutate()}
         />
       </ListGroup>

@@ -89,16 +89,16 @@ test('Route view lists a new report on the route', async () => {
 });
 
 describe('an event that overtakes the answer to a refetch', () => {
-  function holdRefetch() {
+  async function holdRefetch(app: Awaited<ReturnType<typeof renderLiveApp>>) {
     const heldResponse = server.proxy.holdNextResponse('GET /incidents');
-    server.proxy.closeWebSockets();
+    await app.receiveEvent('subscribed', () => server.proxy.closeWebSockets());
     return heldResponse;
   }
 
   test('keeps a new report on the map', async () => {
     const position = createPosition();
     const app = await renderLiveApp({ position });
-    const releaseResponse = await holdRefetch();
+    const releaseResponse = await holdRefetch(app);
     await app.receiveEvent('incident_changed', () => postAccident(position));
 
     releaseResponse();
@@ -111,7 +111,7 @@ describe('an event that overtakes the answer to a refetch', () => {
     const position = createPosition();
     const { reporter, id } = await postAccident(position);
     const app = await renderLiveApp({ position });
-    const releaseResponse = await holdRefetch();
+    const releaseResponse = await holdRefetch(app);
     await app.receiveEvent('incident_removed', () => reporter.deleteIncident(id));
 
     releaseResponse();

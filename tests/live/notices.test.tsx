@@ -8,12 +8,11 @@ import { setSession } from '@/lib/stores/session';
 import { CHICAGO, renderApp, server, setUpServer } from '../support';
 import { setUpLifecycle, suspendApp, waitUntilIdle } from '../support/lifecycle';
 import { createPosition, findToast } from '../support/spotting';
+import { stubAlerts } from '../weather/steps';
 import { postAccident, renderLiveApp } from './steps';
 
 const TORNADO = { event: 'Tornado Warning', severity: 'extreme', description: 'Take cover now.' };
 const FOG = { event: 'Dense Fog Advisory', severity: 'minor' };
-const TORNADO_NOTICE = 'Tornado Warning for your area';
-const FOG_NOTICE = 'Dense Fog Advisory for your area';
 
 const announceToast = jest.mocked(AccessibilityInfo.announceForAccessibility);
 
@@ -24,10 +23,6 @@ beforeEach(async () => {
   announceToast.mockClear();
   await stubAlerts();
 });
-
-function stubAlerts(...alerts: object[]) {
-  return server.callDevRoute('PUT', '/dev/alerts', { alerts });
-}
 
 /** Replaces the alerts over Chicago, and lets the app's next check for alerts finish. */
 async function issueAlerts(...alerts: object[]) {
@@ -47,8 +42,8 @@ function listShownToasts() {
 
 describe('a reporter', () => {
   test.each([
-    { kind: 'confirm', voterCount: 1, expectedText: 'Your accident report was confirmed' },
-    { kind: 'dismiss', voterCount: 3, expectedText: 'Your accident report was dismissed' },
+    { kind: 'confirm', voterCount: 1, expectedText: 'Your report was confirmed' },
+    { kind: 'dismiss', voterCount: 3, expectedText: 'Your report was dismissed' },
   ] as const)('sees "$expectedText" far from the report', async ({ kind, voterCount, expectedText }) => {
     const { reporter, id } = await postAccident(createPosition());
     await renderLiveApp({ position: createPosition(), user: reporter });
@@ -56,6 +51,16 @@ describe('a reporter', () => {
     await server.castVotes(id, kind, voterCount);
 
     expect(await findToast(expectedText)).toBeOnTheScreen();
+  });
+
+  test('opens the report from its notice', async () => {
+    const { reporter, id } = await postAccident(createPosition());
+    await renderLiveApp({ position: createPosition(), user: reporter });
+    await server.castVotes(id, 'confirm', 1);
+
+    fireEvent.press(await findToast('View'));
+
+    expect(await screen.findByText(/^Community report/)).toBeOnTheScreen();
   });
 
   test('is unregistered when the session ends', async () => {
@@ -79,8 +84,8 @@ describe('a reporter', () => {
 
     act(() => router.back());
 
-    await findToast('2 drivers have seen it too');
-    expect(listShownToasts()).toEqual(['Your accident report was confirmed']);
+    await findToast('Accident · 2 confirms');
+    expect(listShownToasts()).toEqual(['Your report was confirmed']);
   });
 });
 
@@ -100,7 +105,7 @@ describe('an alert', () => {
 
     await issueAlerts(TORNADO);
 
-    expect(await findToast('Tornado Warning for Chicago')).toBeOnTheScreen();
+    expect(await findToast(/^Chicago · until/)).toBeOnTheScreen();
   });
 
   test('raises a notice when the device enters its area', async () => {
@@ -109,7 +114,7 @@ describe('an alert', () => {
 
     await app.setPosition(CHICAGO);
 
-    expect(await findToast(TORNADO_NOTICE)).toBeOnTheScreen();
+    expect(await findToast(TORNADO.event)).toBeOnTheScreen();
   });
 
   // Notices appear most severe first, so a surplus one for the tornado would precede the one for the fog.
@@ -117,12 +122,12 @@ describe('an alert', () => {
   test('raises no notice when it is updated', async () => {
     await renderLiveApp({ position: CHICAGO });
     await issueAlerts({ ...TORNADO, id: 'first' });
-    await findToast(TORNADO_NOTICE);
+    await findToast(TORNADO.event);
 
     await issueAlerts({ ...TORNADO, id: 'second' }, FOG);
 
-    await findToast(FOG_NOTICE);
-    expect(listShownToasts()).toEqual([TORNADO_NOTICE, FOG_NOTICE]);
+    await findToast(FOG.event);
+    expect(listShownToasts()).toEqual([TORNADO.event, FOG.event]);
   });
 
   test('raises no notice when it was active at launch', async () => {
@@ -131,7 +136,7 @@ describe('an alert', () => {
 
     await issueAlerts(TORNADO, FOG);
 
-    await findToast(FOG_NOTICE);
-    expect(listShownToasts()).toEqual([FOG_NOTICE]);
+    await findToast(FOG.event);
+    expect(listShownToasts()).toEqual([FOG.event]);
   });
 });

@@ -30,7 +30,7 @@ export async function renderLiveApp(options: { position: Coordinate; user?: Test
     ...app,
 
     /** Runs `causeEvent` and waits until the app has received an event of `type`. */
-    async receiveEvent(type: string, causeEvent: () => Promise<unknown>) {
+    async receiveEvent(type: string, causeEvent: () => unknown) {
       const listener = jest.fn();
       const unsubscribe = services.liveConnection.onEvent(listener);
       await causeEvent();

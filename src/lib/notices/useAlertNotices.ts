@@ -2,10 +2,11 @@ import { useState } from 'react';
 
 import { SEVERITY_STYLES } from '@/constants/alertSeverities';
 import type { Alert } from '@/lib/api/generated';
-import { capitalizeFirstLetter } from '@/lib/formatting';
+import { joinDetails } from '@/lib/formatting';
 import type { Coordinate } from '@/lib/geo';
 import { useNow } from '@/lib/hooks/useNow';
 import { useOrigin } from '@/lib/hooks/useOrigin';
+import { ROLE_LABELS } from '@/lib/hooks/useRoleLocation';
 import type { LocationRole } from '@/lib/queries/persistence';
 import { useAlerts } from '@/lib/queries/weather';
 import { useDestinationStore } from '@/lib/stores/destination';
@@ -31,8 +32,8 @@ function createFixedLocation(name: string, point: Coordinate): WatchedLocation {
 function useWatchedOrigin(): WatchedLocation | null {
   const { point, isMapCenter } = useOrigin();
   const hasViewport = useViewportStore((state) => state.viewport !== null);
-  if (!isMapCenter) return { id: 'device', name: 'your area', point };
-  return hasViewport ? createFixedLocation('the map centre', point) : null;
+  if (!isMapCenter) return { id: 'device', name: ROLE_LABELS.origin, point };
+  return hasViewport ? createFixedLocation(ROLE_LABELS.mapCenter, point) : null;
 }
 
 /** Returns a notice for each alert at `location` whose series was not in the first answer for that location. */
@@ -49,8 +50,8 @@ function useLocationNotices(location: WatchedLocation | null, role: LocationRole
 
   const createNotice = (alert: Alert): Notice => ({
     key: `alert:${alert.seriesId}`,
-    message: `${alert.event} for ${location.name}`,
-    detail: capitalizeFirstLetter(describeAlertPeriod(alert, now)),
+    message: alert.event,
+    detail: joinDetails(location.name, describeAlertPeriod(alert, now)),
     tone: SEVERITY_STYLES[alert.severity].tone,
     icon: getAlertIcon(alert),
     durationMs: DURATION_MS,

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 
 import { INCIDENT_TYPE_STYLES } from '@/constants/incidentTypes';
 import type { ReportNotification } from '@/lib/api/generated';
-import { formatCount } from '@/lib/formatting';
+import { formatCount, joinDetails } from '@/lib/formatting';
 import { ACCOUNT_KEY } from '@/lib/queries/account';
 import { useServices } from '@/lib/services';
 import { useSession } from '@/lib/stores/session';
@@ -15,13 +15,13 @@ import type { Notice } from './notice';
 const DURATION_MS = 6000;
 
 function describeNotification({ kind, incidentType, confirmCount }: ReportNotification): ToastContent {
-  const typeLabel = INCIDENT_TYPE_STYLES[incidentType].label.toLowerCase();
-  const subject = incidentType === 'other' ? 'Your report' : `Your ${typeLabel} report`;
+  const { label } = INCIDENT_TYPE_STYLES[incidentType];
   if (kind === 'dismissed') {
-    return { message: `${subject} was dismissed`, detail: 'Drivers say it has cleared', tone: 'info', icon: 'history' };
+    const detail = joinDetails(label, 'no longer there');
+    return { message: 'Your report was dismissed', detail, tone: 'info', icon: 'history' };
   }
-  const detail = `${formatCount(confirmCount, 'driver has', 'drivers have')} seen it too`;
-  return { message: `${subject} was confirmed`, detail, icon: 'thumb-up' };
+  const detail = joinDetails(label, formatCount(confirmCount, 'confirm'));
+  return { message: 'Your report was confirmed', detail, icon: 'thumb-up' };
 }
 
 function createReportNotice(notification: ReportNotification): Notice {
