@@ -22,6 +22,8 @@ const STORAGE_KEY = 'ambermile.queryCache';
 const FORMAT_VERSION = '1';
 const MAX_STORED_AGE_MS = 24 * 60 * 60_000;
 const MAX_UNUSED_AGE_MS = 10 * 60_000;
+/** Each pan adds an answer of up to 500 incidents, and each live event scans all of them. */
+export const MAX_UNUSED_QUERY_COUNT = 100;
 
 export type LocationRole = 'origin' | 'mapCenter' | 'destination';
 export type CacheSlot = `${'weather' | 'alerts'}.${LocationRole}` | 'viewport' | 'route' | 'profile' | 'ownIncidents';
@@ -35,9 +37,19 @@ function isInSlot(query: Query): boolean {
   return Object.values(useSlotStore.getState().queryHashes).includes(query.queryHash);
 }
 
-function isEvictable(query: Query): boolean {
-  const isUnused = query.getObserversCount() === 0 && query.state.fetchStatus !== 'fetching';
-  return isUnused && !isInSlot(query) && Date.now() - query.state.dataUpdatedAt > MAX_UNUSED_AGE_MS;
+function isUnused(query: Query): boolean {
+  return query.getObserversCount() === 0 && query.state.fetchStatus !== 'fetching' && !isInSlot(query);
+}
+
+function evictUnusedQueries(queryClient: QueryClient): void {
+  const queryCache = queryClient.getQueryCache();
+  queryCache
+    .findAll({ predicate: isUnused })
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .filter(
+      ({ state }, index) => index >= MAX_UNUSED_QUERY_COUNT || Date.now() - state.dataUpdatedAt > MAX_UNUSED_AGE_MS,
+    )
+    .forEach((query) => queryCache.remove(query));
 }
 
 /** Makes the query at `queryKey` the one that `slot` stores, as soon as `result` holds its answer. */
@@ -50,7 +62,7 @@ export function useCacheSlot(slot: CacheSlot | null, queryKey: QueryKey, result:
     const { queryHashes } = useSlotStore.getState();
     if (slot !== null && dataUpdatedAt > 0 && queryHashes[slot] !== queryHash) {
       useSlotStore.setState({ queryHashes: { ...queryHashes, [slot]: queryHash } });
-      queryClient.removeQueries({ predicate: isEvictable });
+      evictUnusedQueries(queryClient);
     }
   }, [queryClient, slot, queryHash, dataUpdatedAt]);
 }
