@@ -61,6 +61,9 @@ export const fontFamilies = {
 
 export type FontWeight = keyof typeof fontFamilies;
 
+/** Limits on the system's text scale. `compact` is for text that shares a row and cannot wrap. */
+export const maxFontScales = { default: 2, compact: 1.3, display: 1.15 } as const;
+
 export const typography = {
   temperature: { fontFamily: fontFamilies.extraLight, fontSize: 104, lineHeight: 116, letterSpacing: -3 },
   reading: { fontFamily: fontFamilies.extraLight, fontSize: 46, lineHeight: 54, letterSpacing: -1 },

@@ -54,7 +54,7 @@ test('draws the slow segments on the guide line', async () => {
 
   const strokeColors = screen.UNSAFE_getAllByType(Polyline).map((polyline) => polyline.props.strokeColor);
 
-  expect(strokeColors).toEqual([colors.background, colors.textPrimary, colors.jammed, colors.slow]);
+  expect(strokeColors).toEqual([colors.textPrimary, colors.jammed, colors.slow]);
 });
 
 test('opens Incident Detail from a row', async () => {

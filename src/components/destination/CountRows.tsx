@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, Pressable, Text } from '@/components/ui';
 import { SEVERITY_STYLES } from '@/constants/alertSeverities';
 import type { IconName } from '@/constants/icons';
-import { colors, sizes, spacing, toneColors } from '@/constants/theme';
+import { colors, maxFontScales, sizes, spacing, toneColors } from '@/constants/theme';
 import type { AlertList } from '@/lib/api/generated';
 import { formatCount } from '@/lib/formatting';
 import { getBoundingBoxAround, type Coordinate } from '@/lib/geo';
@@ -41,7 +41,12 @@ function CountRow({ icon, iconColor, text, accessibilityLabel = text, onPress }:
   return (
     <Pressable aria-label={accessibilityLabel} style={styles.row} onPress={onPress}>
       <Icon name={icon} size={16} color={iconColor ?? colors.textSecondary} />
-      <Text variant="secondary" color={colors.textPrimary} style={styles.text}>
+      <Text
+        variant="secondary"
+        color={colors.textPrimary}
+        maxFontSizeMultiplier={maxFontScales.compact}
+        style={styles.text}
+      >
         {text}
       </Text>
     </Pressable>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { Card, Text } from '@/components/ui';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, maxFontScales, radii, spacing } from '@/constants/theme';
 import type { Congestion, RouteSummary } from '@/lib/api/generated';
 import { describeSegmentRange, findSlowestSegment } from '@/lib/destination/descriptions';
 import { capitalizeFirstLetter, formatCount } from '@/lib/formatting';
@@ -57,7 +57,7 @@ export function RouteStrip({ route, isCurrent, originLabel, destinationLabel }: 
           CONGESTION_LEVELS.map((congestion) => (
             <View key={congestion} style={styles.legendItem}>
               <View style={[styles.swatch, { backgroundColor: colors[congestion] }]} />
-              <Text variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.2}>
+              <Text variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={maxFontScales.compact}>
                 {capitalizeFirstLetter(congestion)}
               </Text>
             </View>

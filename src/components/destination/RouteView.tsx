@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { CachedDataBanner } from '@/components/status/CachedDataBanner';
 import { LoadFailure } from '@/components/status/LoadFailure';
 import { IconButton, ListGroup, LoadingPlaceholder, LoadingRow, Sheet, SheetHeader } from '@/components/ui';
-import { radii, spacing } from '@/constants/theme';
+import { radii } from '@/constants/theme';
 import { sampleGuideLine } from '@/lib/destination/guideLine';
 import { getBoundingBox, measureDistanceM } from '@/lib/geo';
 import { useRoleLocation } from '@/lib/hooks/useRoleLocation';
@@ -19,6 +19,8 @@ import { RouteStrip } from './RouteStrip';
 import { TripForecast } from './TripForecast';
 
 const MAX_HEIGHT_RATIO = 0.66;
+/** Keeps incidents just beyond either end of the line in view. */
+const FIT_MARGIN_M = 1000;
 
 function closeRouteView(): void {
   setRouteViewOpen(false);
@@ -32,12 +34,14 @@ interface RouteViewProps {
 export function RouteView({ destination, onHeightChange }: RouteViewProps): ReactElement {
   const origin = useRoleLocation('origin');
   const route = useRouteSummary(origin.point, destination);
-  const distance = formatDistance(measureDistanceM(origin.point, destination), useUnits());
+  const distanceM = measureDistanceM(origin.point, destination);
+  const distance = formatDistance(distanceM, useUnits());
   const { data, status } = route;
 
   // Fitting again for each new position would undo the user's panning.
   const fitGuideLine = useEffectEvent(() => {
-    moveCamera({ bbox: getBoundingBox(sampleGuideLine(origin.point, destination)) });
+    const points = sampleGuideLine(origin.point, destination, -FIT_MARGIN_M, distanceM + FIT_MARGIN_M);
+    moveCamera({ bbox: getBoundingBox(points) });
   });
   useEffect(() => fitGuideLine(), []);
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, colors, radii, sizes, spacing } from '@/constants/theme';
+import { applyOpacity, colors, maxFontScales, radii, sizes, spacing } from '@/constants/theme';
 
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -24,7 +24,7 @@ export function FreshnessBadge({ status, label, onRefresh }: FreshnessBadgeProps
   const badge = (
     <View style={styles.badge}>
       <View style={[styles.dot, { backgroundColor: DOT_COLORS[status] }]} />
-      <Text variant="caption" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" maxFontSizeMultiplier={maxFontScales.compact}>
         {label}
       </Text>
     </View>

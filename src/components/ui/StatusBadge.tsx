@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import { applyOpacity, radii, spacing, toneColors, type Tone } from '@/constants/theme';
+import { applyOpacity, maxFontScales, radii, spacing, toneColors, type Tone } from '@/constants/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -18,7 +18,7 @@ export function StatusBadge({ label, tone = 'neutral', icon, style }: StatusBadg
   return (
     <View style={[styles.badge, { backgroundColor: applyOpacity(color, 0.14) }, style]}>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Text variant="secondary" weight="semiBold" color={color} maxFontSizeMultiplier={1.3}>
+      <Text variant="secondary" weight="semiBold" color={color} maxFontSizeMultiplier={maxFontScales.compact}>
         {label}
       </Text>
     </View>

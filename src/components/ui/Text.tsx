@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, fontFamilies, typography, type FontWeight, type TextVariant } from '@/constants/theme';
+import { colors, fontFamilies, maxFontScales, typography, type FontWeight, type TextVariant } from '@/constants/theme';
 
-export const MAX_FONT_SCALE = 2;
-const LARGE_FONT_SIZE = 40;
-const MAX_LARGE_FONT_SCALE = 1.15;
+const MIN_DISPLAY_FONT_SIZE = 40;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -18,7 +16,9 @@ export function Text({ variant = 'body', weight, color, align, style, ...props }
   const variantStyle = typography[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={variantStyle.fontSize >= LARGE_FONT_SIZE ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        variantStyle.fontSize >= MIN_DISPLAY_FONT_SIZE ? maxFontScales.display : maxFontScales.default
+      }
       style={[
         { color: colors.textPrimary, textAlign: align },
         variantStyle,

@@ -2,10 +2,10 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import { colors, fontFamilies, radii, sizes, spacing, typography } from '@/constants/theme';
+import { colors, fontFamilies, maxFontScales, radii, sizes, spacing, typography } from '@/constants/theme';
 
 import { Icon } from './Icon';
-import { MAX_FONT_SCALE, Text } from './Text';
+import { Text } from './Text';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -49,7 +49,7 @@ export function TextField({
           <TextInput
             aria-label={label}
             keyboardAppearance="dark"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScales.default}
             placeholderTextColor={colors.textSecondary}
             selectionColor={colors.accent}
             style={[styles.input, props.multiline && styles.multilineInput, style]}

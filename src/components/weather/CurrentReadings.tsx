@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LoadingPlaceholder, Text } from '@/components/ui';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, maxFontScales, radii, spacing } from '@/constants/theme';
 import { CONDITION_STYLES } from '@/constants/weatherConditions';
 import type { WeatherSnapshot } from '@/lib/api/generated';
 import { useUnits } from '@/lib/stores/settings';
@@ -21,12 +21,12 @@ export function CurrentReadings({ snapshot }: { snapshot: WeatherSnapshot }): Re
           {formatTemperature(tempC, units)}
         </Text>
         {condition && (
-          <Text variant="title" weight="medium" color={colors.white} maxFontSizeMultiplier={1.2}>
+          <Text variant="title" weight="medium" color={colors.white} maxFontSizeMultiplier={maxFontScales.compact}>
             {CONDITION_STYLES[condition].label}
           </Text>
         )}
         {feelsC !== null && (
-          <Text color={colors.white} maxFontSizeMultiplier={1.2}>
+          <Text color={colors.white} maxFontSizeMultiplier={maxFontScales.compact}>
             Feels like {formatTemperature(feelsC, units)}
           </Text>
         )}

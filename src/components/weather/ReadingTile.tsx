@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
-import { applyOpacity, colors, radii, spacing } from '@/constants/theme';
+import { applyOpacity, colors, maxFontScales, radii, spacing } from '@/constants/theme';
 import { MISSING_VALUE } from '@/lib/units';
 
 export const READING_TILE_HEIGHT = 88;
@@ -30,7 +30,7 @@ export function ReadingTile({ icon, label, value, detail, canWiden = false }: Re
         {label}
       </Text>
       <View>
-        <Text variant="header" align="center">
+        <Text variant="header" align="center" maxFontSizeMultiplier={maxFontScales.compact}>
           {value}
         </Text>
         {!!detail && (

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LoadFailure } from '@/components/status/LoadFailure';
 import { LoadStatusBadge } from '@/components/status/LoadStatusBadge';
 import { IconButton, Text } from '@/components/ui';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, maxFontScales, sizes, spacing } from '@/constants/theme';
 import { CONDITION_STYLES } from '@/constants/weatherConditions';
 import type { WeatherSnapshot } from '@/lib/api/generated';
 import { formatAge, joinDetails } from '@/lib/formatting';
@@ -60,10 +60,16 @@ export function WeatherHeader({ location, weather, onBack }: WeatherHeaderProps)
             numberOfLines={1}
             adjustsFontSizeToFit
             minimumFontScale={0.7}
+            maxFontSizeMultiplier={maxFontScales.compact}
           >
             {location.name ?? snapshot?.locationName ?? 'Weather Station'}
           </Text>
-          <Text variant="secondary" color={colors.textPrimary} numberOfLines={1}>
+          <Text
+            variant="secondary"
+            color={colors.textPrimary}
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.compact}
+          >
             {joinDetails(location.label, snapshot?.regionName)}
           </Text>
         </View>

@@ -28,13 +28,12 @@ export function createGuidePolylines(
 ): MapPolyline[] {
   const coordinates = sampleGuideLine(origin, destination);
   return [
-    { id: 'guide-casing', coordinates, color: colors.background, width: 11 },
     { id: 'guide', coordinates, color: colors.textPrimary, width: 4, isDotted: true },
     ...slowSegments.map(({ startM, endM, congestion }) => ({
       id: `${congestion}-${startM}-${endM}`,
       coordinates: sampleGuideLine(origin, destination, startM, endM),
       color: colors[congestion],
-      width: 6,
+      width: 7,
     })),
   ];
 }
