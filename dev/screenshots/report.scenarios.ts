@@ -8,7 +8,7 @@ test('posting a report', async ({ app, page, server }) => {
   const reportButton = page.getByRole('button', { name: 'Report', exact: true });
   const postButton = page.getByRole('button', { name: 'Post report' });
   await reportButton.click();
-  await page.getByLabel('Report pin').waitFor();
+  await page.getByRole('button', { name: 'Report pin' }).waitFor();
   await app.captureScreenshot('report-empty');
 
   await page.getByRole('radio', { name: 'Pothole' }).click();
@@ -31,11 +31,11 @@ test('posting a report', async ({ app, page, server }) => {
 test('location problems', async ({ app, page, server }) => {
   await app.open({ path: '/report', position: null, user: await server.createUser() });
   await page.getByRole('radio', { name: 'Accident' }).click();
-  await page.getByText('A report is pinned close to where you are').waitFor();
+  await page.getByText('Reports are pinned to where you are').waitFor();
   await app.captureScreenshot('report-no-position');
 
   await app.setPosition(CHICAGO);
-  await page.getByLabel('Report pin').waitFor();
+  await page.getByRole('button', { name: 'Report pin' }).waitFor();
   await app.setPosition(offsetCoordinate(CHICAGO, 0, 6000));
   await page.getByText('Keep it within').waitFor();
   await app.captureScreenshot('report-pin-too-far');

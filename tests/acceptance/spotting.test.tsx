@@ -29,7 +29,6 @@ test('leads a signed-out user from Report through Sign-in and the display name t
 
 test('shows a posted accident on the map at once, expiring after 60 minutes', async () => {
   const user = await server.createUser();
-  server.proxy.stubRoute('GET /live', 'network_error');
   await renderApp({ user, position: createPosition() });
   await screen.findByText('No incidents reported here.');
   server.proxy.stubRoute('GET /incidents', 'hang');

@@ -53,7 +53,6 @@ describe('reading', () => {
 
   test('a report that was deleted since the map loaded is no longer active', async () => {
     const { position, reporter, incident } = await createReport();
-    server.proxy.stubRoute('GET /live', 'network_error');
     await renderApp({ position });
     await findMarker(/Accident/);
     server.proxy.stubRoute('GET /incidents', 'hang');

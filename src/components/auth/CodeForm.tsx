@@ -41,8 +41,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
   return (
     <>
       <FormHeading title="Check your e-mail">
-        Enter the {codeRequest.isSuccess ? 'new' : 'six-digit'} code we sent to <Text weight="semiBold">{email}</Text>.
-        It works for 10 minutes.
+        Enter the {codeRequest.isSuccess ? 'new' : 'six-digit'} code we sent to <Text weight="semiBold">{email}</Text>
       </FormHeading>
       <CodeInput value={code} isInvalid={verification.isError} onChange={changeCode} />
       <ErrorBanner error={verification.error ?? codeRequest.error} />

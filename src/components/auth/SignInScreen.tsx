@@ -2,15 +2,15 @@ import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FormScreen, Hint, Text } from '@/components/ui';
-import { RoadIllustration } from '@/components/weather/RoadIllustration';
-import { colors, spacing } from '@/constants/theme';
+import { FormScreen, Hint } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { closeScreen } from '@/lib/navigation';
 import { useCanContribute, useSession } from '@/lib/stores/session';
 
 import { CodeForm } from './CodeForm';
 import { DisplayNameForm } from './DisplayNameForm';
 import { EmailForm } from './EmailForm';
+import { SignInHeader } from './SignInHeader';
 import { SocialSignIn } from './SocialSignIn';
 
 /** Asks for whatever the user lacks to contribute, then opens Report if `next` says so, or else goes back. */
@@ -31,18 +31,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <FormScreen contentContainerStyle={styles.content}>
-      <View style={styles.illustration}>
-        <RoadIllustration dayPeriod="dusk" />
-        <View style={styles.wordmark}>
-          <Text variant="display" color={colors.white}>
-            Ambermile
-          </Text>
-          <Text variant="paragraph" color={colors.white} align="center">
-            Know the road before you&apos;re on it
-          </Text>
-        </View>
-        <View style={styles.landscape} />
-      </View>
+      <SignInHeader />
       <View style={styles.form}>
         {!canContribute && <SignInStep />}
         <Hint icon="shield-lock-outline" message="We keep no history of where you go." style={styles.privacyHint} />
@@ -78,10 +67,7 @@ function SignInStep(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
-  // The illustration gives up its height to the keyboard.
-  illustration: { flexGrow: 1 },
-  wordmark: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end', paddingTop: 64 },
-  landscape: { flexGrow: 4, minHeight: spacing.xl },
-  form: { gap: spacing.md, minHeight: 376, paddingHorizontal: 20 },
+  // The minimum height keeps the header still from step to step.
+  form: { gap: spacing.md, minHeight: 344, paddingHorizontal: 20 },
   privacyHint: { justifyContent: 'center', marginTop: 'auto' },
 });

@@ -8,22 +8,29 @@ import type { IncidentDetail } from '@/lib/hooks/useIncidentDetail';
 import { useNow } from '@/lib/hooks/useNow';
 import { MAX_NOTE_LENGTH } from '@/lib/validation';
 
+function getAuthorName({ source, isOwn, reporterName, attribution }: IncidentDetail): string {
+  if (source === 'provider') {
+    return attribution ?? 'a road agency';
+  }
+  return isOwn ? 'you' : (reporterName ?? 'a driver');
+}
+
 /** The incident's text, with its author and age. */
 export function IncidentDescription({ incident }: { incident: IncidentDetail }): ReactElement {
   const now = useNow();
   const text = incident.description ?? incident.note;
-  const isCommunity = incident.source === 'community';
-  const author = isCommunity ? (incident.reporterName ?? 'a driver') : (incident.attribution ?? 'a road agency');
+  // Non-breaking spaces keep the age on one line.
+  const age = formatAge(incident.createdAt, now).replaceAll(' ', '\u00a0');
 
   return (
     <Card style={styles.card}>
       {!!text && <Text variant={text.length > MAX_NOTE_LENGTH ? 'body' : 'paragraph'}>{text}</Text>}
       <Text variant="secondary">
-        {isCommunity ? 'Spotted by ' : 'Reported by '}
+        {incident.source === 'community' ? 'Spotted by ' : 'Reported by '}
         <Text variant="secondary" weight="semiBold" color={colors.textPrimary}>
-          {author}
+          {getAuthorName(incident)}
         </Text>
-        {incident.isOwn && ' (you)'} · {formatAge(incident.createdAt, now)}
+        {` · ${age}`}
       </Text>
     </Card>
   );

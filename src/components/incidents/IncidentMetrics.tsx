@@ -1,4 +1,4 @@
-import { format, isSameDay } from 'date-fns';
+import { differenceInHours, format } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,8 @@ import { spacing } from '@/constants/theme';
 import { formatClockTime, formatDayAndTime } from '@/lib/formatting';
 import type { IncidentDetail } from '@/lib/hooks/useIncidentDetail';
 import { useNow } from '@/lib/hooks/useNow';
+
+const MAX_HOURS_WITHOUT_DATE = 12;
 
 /** `sentence` spells out an expiry that does not fit the tile. */
 function describeExpiry(incident: IncidentDetail, now: Date): { value: string; label: string; sentence?: string } {
@@ -17,7 +19,7 @@ function describeExpiry(incident: IncidentDetail, now: Date): { value: string; l
   if (!expiresAt) {
     return { value: 'Ongoing', label: 'Status', sentence: 'Until further notice' };
   }
-  if (isSameDay(expiresAt, now)) {
+  if (differenceInHours(expiresAt, now) < MAX_HOURS_WITHOUT_DATE) {
     return { value: formatClockTime(expiresAt), label: 'Expires' };
   }
   return { value: format(expiresAt, 'MMM d'), label: 'Expires', sentence: `Until ${formatDayAndTime(expiresAt, now)}` };

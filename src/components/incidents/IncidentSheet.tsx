@@ -15,7 +15,7 @@ import { IncidentMetrics } from './IncidentMetrics';
 import { ReporterActions } from './ReporterActions';
 import { VoteActions } from './VoteActions';
 
-const SOURCE_LABELS = { community: 'Community report', provider: 'Traffic provider' } as const;
+const SOURCE_LABELS = { community: 'Community report', provider: 'Road agency' } as const;
 
 const INACTIVE_MESSAGES: Record<Exclude<IncidentStatus, 'active'>, string> = {
   expired: 'No longer active. It has expired.',

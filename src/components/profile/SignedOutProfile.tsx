@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { HorizonIllustration } from '@/components/auth/HorizonIllustration';
 import { Button, Card, Hint, ListGroup, ListRow, ScrollScreen, Text } from '@/components/ui';
-import { RoadIllustration } from '@/components/weather/RoadIllustration';
 import { colors, spacing } from '@/constants/theme';
 import { openSignIn } from '@/lib/navigation';
 import { useIsSessionExpired } from '@/lib/stores/session';
@@ -12,11 +12,11 @@ export function SignedOutProfile(): ReactElement {
   return (
     <ScrollScreen>
       <Card style={styles.illustration}>
-        <RoadIllustration dayPeriod="dusk" />
-        <Text variant="headline" role="heading" align="center" color={colors.white}>
-          {isSessionExpired ? 'Your session has ended' : 'Help the drivers behind you'}
+        <HorizonIllustration />
+        <Text variant="title" role="heading" align="center" color={colors.white}>
+          {isSessionExpired ? 'Your session has ended' : 'Help other drivers'}
         </Text>
-        <Text align="center">
+        <Text align="center" color={colors.white}>
           {isSessionExpired ? 'Sign in again to send any saved reports.' : 'Sign in to become a spotter.'}
         </Text>
       </Card>
@@ -32,6 +32,12 @@ export function SignedOutProfile(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  illustration: { justifyContent: 'flex-end', gap: spacing.xs, minHeight: 300, backgroundColor: colors.background },
+  illustration: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingBottom: '42%',
+    backgroundColor: colors.background,
+  },
   hint: { justifyContent: 'center' },
 });

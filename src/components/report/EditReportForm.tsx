@@ -2,7 +2,7 @@ import { useFormik } from 'formik';
 import { useEffect, type ReactElement } from 'react';
 
 import { ErrorBanner } from '@/components/ErrorBanner';
-import { Button, FormScreen, Hint } from '@/components/ui';
+import { Button, Hint } from '@/components/ui';
 import type { Incident } from '@/lib/api/generated';
 import { zReportType } from '@/lib/api/generated/zod.gen';
 import { closeScreen } from '@/lib/navigation';
@@ -12,6 +12,7 @@ import { collectErrors, normalizeText, validateNote } from '@/lib/validation';
 
 import { DiscardGuard } from './DiscardGuard';
 import { NoteField } from './NoteField';
+import { ReportFormScreen } from './ReportFormScreen';
 import { TypePicker } from './TypePicker';
 
 export function EditReportForm({ incident }: { incident: Incident }): ReactElement {
@@ -38,11 +39,11 @@ export function EditReportForm({ incident }: { incident: Incident }): ReactEleme
 
   return (
     <>
-      <FormScreen footer={footer}>
+      <ReportFormScreen footer={footer}>
         <TypePicker value={formik.values.type} onChange={(type) => void formik.setFieldValue('type', type)} />
         <NoteField value={formik.values.note} error={formik.errors.note} onChange={formik.handleChange('note')} />
-        <Hint icon="clock-outline" message="You can edit for 10 minutes after posting. Confirms are kept." />
-      </FormScreen>
+        <Hint icon="clock-outline" message="You can edit for 10 minutes after posting." />
+      </ReportFormScreen>
       <DiscardGuard title="Discard your changes?" isEnabled={formik.dirty && !update.isSuccess} />
     </>
   );

@@ -11,7 +11,7 @@ interface MissingPositionProps {
   onRetry: () => void;
 }
 
-/** Takes the position of `MarkerPicker` while there is no device position. */
+/** Replaces `MarkerPicker` while there is no device position. */
 export function MissingPosition({ isLocating, onRetry }: MissingPositionProps): ReactElement {
   const permission = usePositionStore((state) => state.permission);
   const isGranted = permission === 'granted';
@@ -31,7 +31,7 @@ export function MissingPosition({ isLocating, onRetry }: MissingPositionProps): 
         {isGranted ? "Can't find your location" : 'Location is off'}
       </Text>
       <Text variant="secondary" align="center">
-        A report is pinned close to where you are.
+        Reports are pinned to where you are.
       </Text>
       {permission === 'blocked' ? (
         <Button size="small" variant="secondary" label="Open Settings" onPress={() => void openSettings()} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Banner, Button, ConfirmDialog, FormScreen, Section } from '@/components/ui';
+import { Banner, Button, ConfirmDialog, Section } from '@/components/ui';
 import { useReportForm } from '@/lib/reports/useReportForm';
 import { useReportMarker } from '@/lib/reports/useReportMarker';
 
@@ -9,6 +9,7 @@ import { DuplicateSheet } from './DuplicateSheet';
 import { MarkerPicker } from './MarkerPicker';
 import { MissingPosition } from './MissingPosition';
 import { NoteField } from './NoteField';
+import { ReportFormScreen } from './ReportFormScreen';
 import { TypePicker } from './TypePicker';
 
 export function NewReportForm(): ReactElement {
@@ -30,7 +31,7 @@ export function NewReportForm(): ReactElement {
 
   return (
     <>
-      <FormScreen footer={footer}>
+      <ReportFormScreen footer={footer}>
         <TypePicker
           value={values.type}
           onChange={(type) => {
@@ -55,7 +56,7 @@ export function NewReportForm(): ReactElement {
           )}
         </Section>
         <NoteField value={values.note} error={errors.note} onChange={formik.handleChange('note')} />
-      </FormScreen>
+      </ReportFormScreen>
 
       {submitError?.kind === 'duplicate' && (
         <DuplicateSheet existingId={submitError.existingId} onClose={clearSubmitError} />

@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selectedTile: { backgroundColor: colors.surfaceSelected, boxShadow: `0 0 0 2px ${colors.accent}` },
-  label: { paddingHorizontal: spacing.xs, letterSpacing: -0.2 },
+  label: { letterSpacing: -0.4 },
 });

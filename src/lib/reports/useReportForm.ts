@@ -8,6 +8,7 @@ import { useLocateDevice } from '@/lib/hooks/useLocateDevice';
 import { returnToMap } from '@/lib/navigation';
 import { removeReport } from '@/lib/stores/reportQueue';
 import { useSessionStore } from '@/lib/stores/session';
+import { showToast } from '@/lib/toast';
 import { collectErrors, normalizeText, validateNote } from '@/lib/validation';
 
 import type { PendingReport } from './pendingReport';
@@ -106,6 +107,8 @@ export function useReportForm(marker: ReportMarker | null): ReportForm {
     onSubmit: (values, { setSubmitting }) => {
       setSubmitError(null);
       void submitValues(values).then((error) => {
+        // The user can close the screen while it waits for a position.
+        if (error && !navigation.isFocused()) showToast({ message: 'Report not posted', tone: 'poor' });
         setSubmitError(error);
         setSubmitting(error === null);
       });
