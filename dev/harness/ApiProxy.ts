@@ -22,6 +22,7 @@ export class ApiProxy {
   private upstreamPort = 0;
   private requests: { route: string; url: URL }[] = [];
   private readonly stubs = new Map<string, RouteStub>();
+  private readonly hangingResponses: ServerResponse[] = [];
   private readonly webSockets = new Set<Duplex>();
   private readonly httpServer = createServer((request, response) => {
     this.handleRequest(request, response).catch(() => response.destroy());
@@ -36,7 +37,8 @@ export class ApiProxy {
   }
 
   stop(): void {
-    this.closeConnections();
+    this.closeWebSockets();
+    this.httpServer.closeAllConnections();
     this.httpServer.close();
   }
 
@@ -79,11 +81,8 @@ export class ApiProxy {
     this.isOnline = true;
     this.requests = [];
     this.stubs.clear();
-  }
-
-  private closeConnections(): void {
-    this.closeWebSockets();
-    this.httpServer.closeAllConnections();
+    // A request left hanging would time out in the middle of a later test.
+    this.hangingResponses.splice(0).forEach((response) => response.destroy());
   }
 
   /** Records `request` and returns its stub, if it has one. */
@@ -105,7 +104,9 @@ export class ApiProxy {
       response.destroy();
     } else if (stub === 'network_error') {
       response.destroy();
-    } else if (stub !== 'hang') {
+    } else if (stub === 'hang') {
+      this.hangingResponses.push(response);
+    } else {
       response.writeHead(stub.status ?? 200, {
         'content-type': 'application/json',
         'access-control-allow-origin': '*',

@@ -96,6 +96,19 @@ test('shows the stored reports after an offline restart', async () => {
   expect(await screen.findByRole('button', { name: /Pothole/ })).toBeVisible();
 });
 
+test('stores no token with an answer whose refresh failed', async () => {
+  const user = await server.createUser();
+  await renderApp({ path: '/profile', user });
+  await screen.findByLabelText('Reports: 0');
+  server.proxy.stubRoute('GET /me', SERVICE_UNAVAILABLE);
+
+  await pressButton('Map tab');
+  await pressButton('Profile tab');
+  await waitFor(async () => expect(await readStoredCache()).toMatch(/"errorUpdateCount":[1-9]/));
+
+  expect(await readStoredCache()).not.toContain(user.session.token);
+});
+
 test('changes the display name', async () => {
   await renderApp({ path: '/profile', user: await server.createUser() });
 

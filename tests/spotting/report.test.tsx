@@ -11,7 +11,6 @@ import {
   postReport,
   pressButton,
   readStoredQueue,
-  selectType,
   startReport,
 } from '../support/spotting';
 
@@ -73,6 +72,17 @@ describe('the form', () => {
     await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Ladder in lane 2');
+  });
+
+  test('returns to the Map after Discard', async () => {
+    await renderSignedIn();
+    await startReport('Debris');
+    await fillField('Note (optional)', 'Ladder in lane 2');
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(await screen.findByRole('button', { name: 'Report' })).toBeVisible();
   });
 
   test('says when the next report is allowed after ten in an hour', async () => {

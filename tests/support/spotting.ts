@@ -12,12 +12,13 @@ import { server } from './server';
 
 export const SERVICE_UNAVAILABLE = { status: 503, json: { code: 'service_unavailable', message: 'stubbed' } };
 
+const POSITION_STEP_DEG = 0.25;
 let positionCount = 0;
 
-/** Returns a position far from every earlier one, so that tests which share a database never see each other's reports. */
+/** Returns a position out of view of every earlier one, since the tests of a file share a database. */
 export function createPosition() {
   positionCount += 1;
-  return { lat: CHICAGO.lat, lng: CHICAGO.lng - positionCount };
+  return { lat: CHICAGO.lat, lng: CHICAGO.lng - positionCount * POSITION_STEP_DEG };
 }
 
 export function moveNorth(position: Coordinate, distanceM: number) {

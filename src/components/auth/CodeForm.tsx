@@ -22,6 +22,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
   const verification = useVerifyCode();
   const codeRequest = useRequestCode();
   const [code, setCode] = useState('');
+  const isComplete = code.length === SIGN_IN_CODE_LENGTH;
   const [sentAtMs, setSentAtMs] = useState(Date.now);
   const elapsedS = Math.max(0, Math.floor((useNow(1000).getTime() - sentAtMs) / 1000));
   const remainingS = RESEND_DELAY_S - elapsedS;
@@ -47,7 +48,8 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
       <ErrorBanner error={verification.error ?? codeRequest.error} />
       <Button
         label="Sign in"
-        disabled={code.length < SIGN_IN_CODE_LENGTH}
+        variant={isComplete ? 'primary' : 'secondary'}
+        disabled={!isComplete}
         isLoading={verification.isPending}
         onPress={() => verification.mutate({ email, code })}
       />

@@ -1,6 +1,6 @@
-import { router, useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import { useFormik, type FormikProps } from 'formik';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { describeFailure, formatRetryAdvice } from '@/lib/api/errorMessages';
 import type { ReportType } from '@/lib/api/generated';
@@ -55,10 +55,17 @@ function leaveForm(): void {
 
 /** The state of the Report screen's form, which posts a report at `marker`. */
 export function useReportForm(marker: ReportMarker | null): ReportForm {
-  const navigation = useNavigation();
   const locateDevice = useLocateDevice();
   const submitReport = useSubmitReport();
   const [submitError, setSubmitError] = useState<SubmitError | null>(null);
+
+  const isFormOpenRef = useRef(false);
+  useEffect(() => {
+    isFormOpenRef.current = true;
+    return () => {
+      isFormOpenRef.current = false;
+    };
+  }, []);
 
   async function submitValues({ type, note }: ReportValues): Promise<SubmitError | null> {
     if (!type) {
@@ -87,7 +94,7 @@ export function useReportForm(marker: ReportMarker | null): ReportForm {
     });
 
     // If the user closed the screen during the request, a refused report stays in Profile with its reason.
-    const isFormOpen = navigation.isFocused();
+    const isFormOpen = isFormOpenRef.current;
     if (isFormOpen && !result.isPosted) {
       const error = findSubmitError(result.report);
       if (error) {
@@ -108,7 +115,7 @@ export function useReportForm(marker: ReportMarker | null): ReportForm {
       setSubmitError(null);
       void submitValues(values).then((error) => {
         // The user can close the screen while it waits for a position.
-        if (error && !navigation.isFocused()) showToast({ message: 'Report not posted', tone: 'poor' });
+        if (error && !isFormOpenRef.current) showToast({ message: 'Report not posted', tone: 'poor' });
         setSubmitError(error);
         setSubmitting(error === null);
       });
