@@ -42,7 +42,7 @@ test('location problems', async ({ app, page, server }) => {
 
   await app.setPosition(offsetCoordinate(CHICAGO, 0, 2000));
   await page.getByRole('button', { name: 'Post report' }).click();
-  await page.getByText('Keep the pin where it is?').waitFor();
+  await page.getByText('Keep the pin there?').waitFor();
   await app.captureScreenshot('report-device-moved');
 });
 

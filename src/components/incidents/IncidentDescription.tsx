@@ -6,6 +6,7 @@ import { colors, spacing } from '@/constants/theme';
 import { formatAge } from '@/lib/formatting';
 import type { IncidentDetail } from '@/lib/hooks/useIncidentDetail';
 import { useNow } from '@/lib/hooks/useNow';
+import { preventLineBreaks } from '@/lib/preventLineBreaks';
 import { MAX_NOTE_LENGTH } from '@/lib/validation';
 
 function getAuthorName({ source, isOwn, reporterName, attribution }: IncidentDetail): string {
@@ -19,8 +20,7 @@ function getAuthorName({ source, isOwn, reporterName, attribution }: IncidentDet
 export function IncidentDescription({ incident }: { incident: IncidentDetail }): ReactElement {
   const now = useNow();
   const text = incident.description ?? incident.note;
-  // Non-breaking spaces keep the age on one line.
-  const age = formatAge(incident.createdAt, now).replaceAll(' ', '\u00a0');
+  const age = preventLineBreaks(formatAge(incident.createdAt, now));
 
   return (
     <Card style={styles.card}>

@@ -6,6 +6,7 @@ import type { IncidentStatus, IncidentSummary } from '@/lib/api/generated';
 import { joinDetails } from '@/lib/formatting';
 import { measureDistanceM } from '@/lib/geo';
 import { useIncidentDetail } from '@/lib/hooks/useIncidentDetail';
+import { preventLineBreaks } from '@/lib/preventLineBreaks';
 import { usePosition } from '@/lib/stores/position';
 import { useUnits } from '@/lib/stores/settings';
 import { formatDistance } from '@/lib/units';
@@ -34,7 +35,7 @@ export function IncidentSheet({ summary, onClose, onHeightChange }: IncidentShee
   const incident = useIncidentDetail(summary);
   const position = usePosition();
   const units = useUnits();
-  const distance = position && `${formatDistance(measureDistanceM(position, incident), units)} away`;
+  const distance = position && preventLineBreaks(`${formatDistance(measureDistanceM(position, incident), units)} away`);
   const { status } = incident;
 
   return (

@@ -9,6 +9,7 @@ import type { Incident } from '@/lib/api/generated';
 import { capitalizeFirstLetter, formatAge, formatCount, formatDuration, joinDetails } from '@/lib/formatting';
 import { useNow } from '@/lib/hooks/useNow';
 import { openReport } from '@/lib/navigation';
+import { preventLineBreaks } from '@/lib/preventLineBreaks';
 import { getCurrentStatus } from '@/lib/reports/rules';
 import { selectIncident } from '@/lib/stores/mapPanel';
 import { usePendingReports } from '@/lib/stores/reportQueue';
@@ -84,7 +85,10 @@ function OwnIncidentRow({ incident, now }: { incident: Incident; now: Date }): R
   return (
     <ListRow
       title={INCIDENT_TYPE_STYLES[incident.type].label}
-      subtitle={joinDetails(capitalizeFirstLetter(formatAge(incident.createdAt, now)), votes)}
+      subtitle={joinDetails(
+        capitalizeFirstLetter(formatAge(incident.createdAt, now)),
+        votes && preventLineBreaks(votes),
+      )}
       leading={<IncidentIcon type={incident.type} />}
       trailing={
         <StatusBadge label={formatStatus(incident, now)} tone={incident.status === 'active' ? 'good' : 'neutral'} />

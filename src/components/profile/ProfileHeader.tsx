@@ -37,7 +37,7 @@ export function ProfileHeader({ profile }: { profile: Profile | undefined }): Re
           </Text>
           <Text variant="secondary">
             {displayName ? 'Spotter' : 'Choose one to start reporting'}
-            {displayName && profile && ` since ${format(profile.createdAt, 'MMMM y')}`}
+            {displayName && profile && ` since ${format(profile.createdAt, 'MMM y')}`}
           </Text>
         </View>
         <IconButton

@@ -21,9 +21,9 @@ export function SignedOutProfile(): ReactElement {
         </Text>
       </Card>
       <ListGroup>
-        <ListRow icon="map-marker-plus" title="Report what you see" subtitle="Accidents, potholes, ponding and more" />
-        <ListRow icon="thumb-up" title="Keep the map current" subtitle="Confirm or dismiss what others found" />
-        <ListRow icon="cloud-upload-outline" title="No signal needed" subtitle="Reports send when you're back online" />
+        <ListRow icon="map-marker-plus" title="Report what you see" subtitle="Accidents, potholes and more" />
+        <ListRow icon="thumb-up" title="Keep the map current" subtitle="Confirm or dismiss reports" />
+        <ListRow icon="cloud-upload-outline" title="No signal needed" subtitle="Reports send once you're online" />
       </ListGroup>
       <Button label="Sign in" onPress={openSignIn} />
       <Hint icon="shield-lock-outline" message="The map and weather need no account." style={styles.hint} />

@@ -32,6 +32,7 @@ export function MarkerPicker({ center, marker, type, onMove, onReset }: MarkerPi
   const position = usePosition() ?? center;
   const distanceM = measureDistanceM(marker, position);
   const distance = formatDistance(distanceM, units);
+  const maxDistance = formatDistance(MAX_MOVED_MARKER_DISTANCE_M, units);
 
   const target = useMemo(() => ({ center, zoom: STREET_ZOOM }), [center]);
   const markers = useMemo<MapMarker[]>(
@@ -50,6 +51,15 @@ export function MarkerPicker({ center, marker, type, onMove, onReset }: MarkerPi
 
   return (
     <Card isPadded={false}>
+      {checkMarker(marker, position) === 'too_far' && (
+        <Banner
+          icon="map-marker-alert"
+          tone="poor"
+          message={`The pin is ${distance} away. Keep it within ${maxDistance}.`}
+          action={{ label: 'Reset', onPress: onReset }}
+          style={styles.banner}
+        />
+      )}
       <MiniMap
         height={MAP_HEIGHT}
         accessibilityLabel="Map of the report's location"
@@ -59,24 +69,14 @@ export function MarkerPicker({ center, marker, type, onMove, onReset }: MarkerPi
         onPress={onMove}
         onMarkerDragEnd={onMove}
       />
-      {checkMarker(marker, position) === 'too_far' ? (
-        <Banner
-          icon="map-marker-alert"
-          tone="poor"
-          message={`The pin is ${distance} away. Keep it within ${formatDistance(MAX_MOVED_MARKER_DISTANCE_M, units)} of you.`}
-          action={{ label: 'Reset', onPress: onReset }}
-          style={styles.banner}
-        />
-      ) : (
-        <Hint
-          icon="gesture-tap-hold"
-          message={joinDetails(
-            'Hold and drag the pin to adjust',
-            distanceM >= MIN_SHOWN_DISTANCE_M && `${distance} from you`,
-          )}
-          style={styles.hint}
-        />
-      )}
+      <Hint
+        icon="gesture-tap-hold"
+        message={joinDetails(
+          'Hold and drag the pin to adjust',
+          distanceM >= MIN_SHOWN_DISTANCE_M && `${distance} from you`,
+        )}
+        style={styles.hint}
+      />
     </Card>
   );
 }

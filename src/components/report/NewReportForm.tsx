@@ -63,7 +63,7 @@ export function NewReportForm(): ReactElement {
       )}
       <ConfirmDialog
         isVisible={submitError?.kind === 'device_moved'}
-        title="Keep the pin where it is?"
+        title="Keep the pin there?"
         message="You've moved on since you started this report."
         confirmLabel="Keep it and post"
         cancelLabel="Move it to me"
