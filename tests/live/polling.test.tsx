@@ -14,6 +14,7 @@ jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 jest.useFakeTimers();
 
 const VIEWPORT = { west: 10, south: 50, east: 11, north: 51 };
+const EMPTY_RESPONSE = { data: { incidents: [], totalCount: 0, isProviderDataStale: false } };
 const SUBSCRIBED = { type: 'subscribed' } as const;
 
 function advanceTime(durationMs = 10) {
@@ -22,9 +23,7 @@ function advanceTime(durationMs = 10) {
 
 /** Loads and subscribes to `VIEWPORT`. `sendRequest` records only the later requests. */
 async function renderSubscribedViewport() {
-  const sendRequest = jest
-    .fn()
-    .mockResolvedValue({ data: { incidents: [], totalCount: 0, isProviderDataStale: false } });
+  const sendRequest = jest.fn().mockResolvedValue(EMPTY_RESPONSE);
   client.setConfig({ adapter: sendRequest });
   const services = { ...createFakeServices({}), apiUrl: '', MapView: () => null };
   const queryClient = new QueryClient();
@@ -76,6 +75,16 @@ test('refetches when the server asks for it', async () => {
   await deliverEvent({ type: 'resync_required' });
 
   expect(sendRequest).toHaveBeenCalledTimes(1);
+});
+
+test('coalesces the resync requests that arrive during a refetch into one more', async () => {
+  const { sendRequest, deliverEvent } = await renderSubscribedViewport();
+  sendRequest.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 1000, EMPTY_RESPONSE)));
+
+  for (let index = 0; index < 10; index += 1) await deliverEvent({ type: 'resync_required' });
+  await advanceTime(20_000);
+
+  expect(sendRequest).toHaveBeenCalledTimes(2);
 });
 
 test('refetches once in five minutes of heartbeats', async () => {

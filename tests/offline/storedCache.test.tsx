@@ -1,12 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addMinutes } from 'date-fns';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addMinutes, subHours } from 'date-fns';
+
+import { clearDestination, setDestination } from '@/lib/stores/destination';
 
 import { countMarkers, findMarker, renderApp, server, setUpServer } from '../support';
-import { setUpLifecycle, suspendApp } from '../support/lifecycle';
+import { setUpLifecycle, suspendApp, waitUntilIdle } from '../support/lifecycle';
 import { createPosition, moveNorth } from '../support/spotting';
 import { stubAlerts } from '../weather/steps';
-import { CACHE_KEY, waitUntilCacheContains } from './steps';
+import { backdateStoredAnswers, CACHE_KEY, waitUntilCacheContains } from './steps';
 
 setUpServer({ omittedSamples: ['radar'] });
 setUpLifecycle();
@@ -42,6 +44,31 @@ describe('after an offline cold start', () => {
 
     expect(await screen.findByText("Can't check alerts offline")).toBeOnTheScreen();
   });
+});
+
+async function readAllStoredText() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+test('no stored value holds a cleared destination', async () => {
+  await renderApp();
+  act(() => setDestination({ name: 'Amarillo', region: 'Texas', lat: 35.2, lng: -101.85 }));
+  await waitUntilCacheContains('"destination":{"lat":35.2');
+  await waitUntilIdle();
+
+  act(() => clearDestination());
+
+  await waitFor(async () => expect(await readAllStoredText()).not.toContain('-101.85'));
+});
+
+test('a recently saved cache drops an answer that is over 24 hours old', async () => {
+  const app = await renderApp({ path: '/settings', position: { lat: 35.2, lng: -101.85 } });
+  await waitUntilCacheContains('-101.85');
+  await app.setOnline(false);
+
+  await app.restart({ path: '/settings', whileStopped: () => backdateStoredAnswers(subHours(Date.now(), 25)) });
+
+  await waitFor(async () => expect(await readAllStoredText()).not.toContain('-101.85'));
 });
 
 test.each([

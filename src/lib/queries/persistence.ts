@@ -16,6 +16,7 @@ import * as z from 'zod';
 
 import type { Unsubscribe } from '@/lib/services';
 import { createPersistedStore } from '@/lib/stores/createPersistedStore';
+import { useDestinationStore } from '@/lib/stores/destination';
 
 const STORAGE_KEY = 'ambermile.queryCache';
 /** Raise it when a persisted response changes shape; the stored cache is then discarded. */
@@ -27,6 +28,8 @@ export const MAX_UNUSED_QUERY_COUNT = 100;
 
 export type LocationRole = 'origin' | 'mapCenter' | 'destination';
 export type CacheSlot = `${'weather' | 'alerts'}.${LocationRole}` | 'viewport' | 'route' | 'profile' | 'ownIncidents';
+
+const DESTINATION_SLOTS: string[] = ['weather.destination', 'alerts.destination', 'route'] satisfies CacheSlot[];
 
 const useSlotStore = createPersistedStore<{ queryHashes: Record<string, string> }>(
   { name: 'cacheSlots', version: 1, schema: z.object({ queryHashes: z.record(z.string(), z.string()) }) },
@@ -50,6 +53,17 @@ function evictUnusedQueries(queryClient: QueryClient): void {
       ({ state }, index) => index >= MAX_UNUSED_QUERY_COUNT || Date.now() - state.dataUpdatedAt > MAX_UNUSED_AGE_MS,
     )
     .forEach((query) => queryCache.remove(query));
+}
+
+/** A query's hash holds its coordinates, so a slot is cleared as soon as its answer is of no use. */
+function clearSlots(shouldClear: (slot: string, queryHash: string) => boolean): void {
+  const entries = Object.entries(useSlotStore.getState().queryHashes);
+  useSlotStore.setState({ queryHashes: Object.fromEntries(entries.filter((entry) => !shouldClear(...entry))) });
+}
+
+function removeExpiredAnswers(queryClient: QueryClient): void {
+  queryClient.removeQueries({ predicate: ({ state }) => Date.now() - state.dataUpdatedAt > MAX_STORED_AGE_MS });
+  clearSlots((_slot, queryHash) => queryClient.getQueryCache().get(queryHash) === undefined);
 }
 
 /** Makes the query at `queryKey` the one that `slot` stores, as soon as `result` holds its answer. */
@@ -112,8 +126,15 @@ export async function persistQueryCache(queryClient: QueryClient): Promise<Unsub
 
   const unsubscribeFromCache = persistQueryClientSubscribe(options);
   const unsubscribeFromSlots = useSlotStore.subscribe(() => void persistQueryClientSave(options));
+  const unsubscribeFromDestination = useDestinationStore.subscribe(({ destination }) => {
+    if (destination === null) clearSlots((slot) => DESTINATION_SLOTS.includes(slot));
+  });
+  // `maxAge` counts from the last save, so with daily use it would never expire an answer.
+  removeExpiredAnswers(queryClient);
+
   return () => {
     isSubscribed = false;
+    unsubscribeFromDestination();
     unsubscribeFromCache();
     unsubscribeFromSlots();
   };
