@@ -6,8 +6,6 @@ export const colors = {
   surface: '#1f130c',
   surfaceRaised: '#2b1f16',
   surfaceSelected: '#3d2919',
-  /** For controls over the map or an illustration; opaque enough to need no blur. */
-  surfaceFloating: '#1f130cf0',
   textPrimary: '#ece3d6',
   textSecondary: '#b0a28f',
   accent: '#e69c3a',
@@ -27,8 +25,6 @@ export const colors = {
   white: '#ffffff',
   transparent: '#00000000',
 } as const;
-
-export type ColorName = keyof typeof colors;
 
 export const toneColors = {
   neutral: colors.textSecondary,

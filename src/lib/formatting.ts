@@ -1,4 +1,4 @@
-import { differenceInCalendarDays, differenceInMinutes, format, type DateArg } from 'date-fns';
+import { differenceInCalendarDays, differenceInMinutes, format, isSameYear, type DateArg } from 'date-fns';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { getCalendars } from 'expo-localization';
 
@@ -28,8 +28,8 @@ export function formatDayAndTime(time: Time, now: Time): string {
 }
 
 /** Formats `time` as "Jan 3", with the year when it differs from that of `now`. */
-export function formatDate(time: Time, now: Time): string {
-  return format(time, format(time, 'y') === format(now, 'y') ? 'MMM d' : 'MMM d, y');
+function formatDate(time: Time, now: Time): string {
+  return format(time, isSameYear(time, now) ? 'MMM d' : 'MMM d, y');
 }
 
 /** Formats `minuteCount` in its largest whole unit: "48 min", "3 h" or "2 days". */

@@ -4,6 +4,8 @@ import Toast from 'react-native-toast-message';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
 
+import type { Action } from './action';
+
 const DEFAULT_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 6000;
 
@@ -14,7 +16,7 @@ export interface ToastContent {
   tone?: Tone;
   /** Defaults to the icon of `tone`. */
   icon?: IconName;
-  action?: { label: string; onPress: () => void };
+  action?: Action;
   durationMs?: number;
 }
 
@@ -22,7 +24,7 @@ export interface ToastContent {
 export function showToast(content: ToastContent): void {
   const visibilityTime = content.durationMs ?? (content.action ? ACTION_DURATION_MS : DEFAULT_DURATION_MS);
   Toast.show({ type: 'message', props: { content }, visibilityTime });
-  AccessibilityInfo.announceForAccessibility(content.message);
+  AccessibilityInfo.announceForAccessibility([content.message, content.detail].filter(Boolean).join('. '));
 }
 
 export function hideToast(): void {

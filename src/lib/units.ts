@@ -1,9 +1,10 @@
+import { secondsInHour } from 'date-fns/constants';
+
 export type UnitSystem = 'metric' | 'imperial';
 
 export const METERS_PER_MILE = 1609.344;
 export const METERS_PER_FOOT = 0.3048;
 const MILLIMETERS_PER_INCH = 25.4;
-const SECONDS_PER_HOUR = 3600;
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
 /** Shown in place of a null reading. */
@@ -43,14 +44,14 @@ export function formatDistance(distanceM: number | null, units: UnitSystem): str
   return `${formatDistanceValue(distanceM, units)} ${ROAD_UNITS[units].distanceSymbol}`;
 }
 
-/** Formats `speedMs` as a number of km/h or mph without the symbol. */
-export function formatSpeedValue(speedMs: number, units: UnitSystem): string {
-  return formatNumber((speedMs * SECONDS_PER_HOUR) / ROAD_UNITS[units].lengthM);
+/** Formats `speedMps` as a number of km/h or mph without the symbol. */
+export function formatSpeedValue(speedMps: number, units: UnitSystem): string {
+  return formatNumber((speedMps * secondsInHour) / ROAD_UNITS[units].lengthM);
 }
 
-export function formatSpeed(speedMs: number | null, units: UnitSystem): string {
-  if (speedMs === null) return MISSING_VALUE;
-  return `${formatSpeedValue(speedMs, units)} ${ROAD_UNITS[units].speedSymbol}`;
+export function formatSpeed(speedMps: number | null, units: UnitSystem): string {
+  if (speedMps === null) return MISSING_VALUE;
+  return `${formatSpeedValue(speedMps, units)} ${ROAD_UNITS[units].speedSymbol}`;
 }
 
 /** Formats `amountMm` as "2.3 mm" or "0.09 in". A positive amount never reads as zero. */

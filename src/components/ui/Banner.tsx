@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { applyOpacity, colors, radii, spacing, toneColors, type Tone } from '@/constants/theme';
+import type { Action } from '@/lib/action';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 
-import type { Action } from './action';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -20,6 +21,11 @@ interface BannerProps extends Pick<ViewProps, 'style'> {
 export function Banner({ message, icon, tone = 'caution', action, style }: BannerProps): ReactElement {
   const color = toneColors[tone];
   const isWarning = tone === 'caution' || tone === 'poor';
+  // A caution can hold an age that changes every minute, so only its first text is spoken.
+  const [initialMessage] = useState(message);
+  const spokenMessage = tone === 'caution' ? initialMessage : message;
+  useAnnouncement(isWarning ? spokenMessage : undefined);
+
   return (
     <View style={[styles.base, style]}>
       <View style={[styles.content, { backgroundColor: applyOpacity(color, 0.14) }]}>

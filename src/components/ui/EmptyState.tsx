@@ -3,8 +3,8 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { applyOpacity, colors, radii, spacing, toneColors, type Tone } from '@/constants/theme';
+import type { Action } from '@/lib/action';
 
-import type { Action } from './action';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -2,6 +2,7 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -18,6 +19,9 @@ interface SheetProps {
   children: ReactNode;
   /** Stays above the scrolling content, and is all that shows when the user lowers the sheet. */
   collapsibleHeader?: ReactElement;
+  /** Moves a sheet with a `collapsibleHeader` when it changes. Keep it current with `onCollapsedChange`. */
+  isCollapsed?: boolean;
+  onCollapsedChange?: (isCollapsed: boolean) => void;
   /** The largest fraction of its parent's height that the sheet covers. */
   maxHeightRatio?: number;
   /** Dims what is behind the sheet; a tap there closes it. */
@@ -36,10 +40,17 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
 
+/** The library's own background is a screen reader element as large as the sheet, with no action. */
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
 /** A draggable, scrolling sheet over its parent, as tall as its content. It is open while it is mounted. */
 export function Sheet({
   children,
   collapsibleHeader,
+  isCollapsed = false,
+  onCollapsedChange,
   maxHeightRatio = 1,
   hasBackdrop = false,
   hasBottomInset = false,
@@ -54,16 +65,16 @@ export function Sheet({
   const [contentHeight, setContentHeight] = useState(0);
   const collapsedSnapPoints = useMemo(() => [SHEET_HANDLE_HEIGHT + headerHeight], [headerHeight]);
   // The library adds the content's height as the last snap point.
-  const expandedIndex = collapsibleHeader ? 1 : 0;
-  const [snapIndex, setSnapIndex] = useState<number>(expandedIndex);
+  const requestedIndex = collapsibleHeader && !isCollapsed ? 1 : 0;
+  const [snapIndex, setSnapIndex] = useState<number>(requestedIndex);
 
   const collapseSheet = (): void => sheetRef.current?.collapse();
   useHardwareBack(onBack ?? onClose ?? (snapIndex > 0 ? collapseSheet : undefined));
 
   // The library's callbacks do not report a change in the content's height, so the height is derived here.
   const maxHeight = Math.min(containerHeight * maxHeightRatio, containerHeight - insets.top - spacing.sm);
-  const isCollapsed = collapsibleHeader !== undefined && snapIndex === 0;
-  const height = Math.min(maxHeight, SHEET_HANDLE_HEIGHT + (isCollapsed ? headerHeight : contentHeight));
+  const showsOnlyHeader = collapsibleHeader !== undefined && snapIndex === 0;
+  const height = Math.min(maxHeight, SHEET_HANDLE_HEIGHT + (showsOnlyHeader ? headerHeight : contentHeight));
   const reportHeight = useEffectEvent((value: number) => onHeightChange?.(value));
   useEffect(() => {
     reportHeight(height);
@@ -80,16 +91,19 @@ export function Sheet({
         ref={sheetRef}
         // The default merges the whole sheet into one element for VoiceOver.
         accessible={false}
-        index={expandedIndex}
+        index={requestedIndex}
         snapPoints={collapsibleHeader && collapsedSnapPoints}
         maxDynamicContentSize={maxHeight}
         enablePanDownToClose={onClose !== undefined}
         backdropComponent={hasBackdrop ? Backdrop : undefined}
-        backgroundStyle={styles.background}
+        backgroundComponent={Background}
         handleComponent={SheetHandle}
         onClose={onClose}
         onAnimate={(_fromIndex, toIndex) => setSnapIndex(toIndex)}
-        onChange={(index) => setSnapIndex(index)}
+        onChange={(index) => {
+          setSnapIndex(index);
+          onCollapsedChange?.(index === 0);
+        }}
       >
         <BottomSheetScrollView
           keyboardShouldPersistTaps="handled"
@@ -117,7 +131,7 @@ export function Sheet({
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: {
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,

@@ -1,11 +1,24 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import { colors, fontFamilies, maxFontScales, radii, sizes, spacing, typography } from '@/constants/theme';
+import {
+  applyOpacity,
+  colors,
+  fontFamilies,
+  maxFontScales,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '@/constants/theme';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+
+/** iOS makes the selection translucent by itself, and Android paints the colour as given. */
+const SELECTION_COLOR = Platform.OS === 'android' ? applyOpacity(colors.accent, 0.35) : colors.accent;
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -34,6 +47,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.container}>
       {!isLabelHidden && (
@@ -51,7 +65,9 @@ export function TextField({
             keyboardAppearance="dark"
             maxFontSizeMultiplier={maxFontScales.default}
             placeholderTextColor={colors.textSecondary}
-            selectionColor={colors.accent}
+            selectionColor={SELECTION_COLOR}
+            selectionHandleColor={colors.accent}
+            cursorColor={colors.accent}
             style={[styles.input, props.multiline && styles.multilineInput, style]}
             onFocus={(event) => {
               setIsFocused(true);

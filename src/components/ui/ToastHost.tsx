@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import type { IconName } from '@/constants/icons';
@@ -51,7 +52,10 @@ const TOAST_CONFIG: ToastConfig = { message: renderToast };
 /** Displays the toasts of `showToast`. Render it after the navigator. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast type="message" config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  const toast = <Toast type="message" config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  if (Platform.OS !== 'ios') return toast;
+  // On iOS a modal screen covers everything else in the root view.
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{toast}</FullWindowOverlay>;
 }
 
 const styles = StyleSheet.create({

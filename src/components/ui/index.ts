@@ -1,4 +1,3 @@
-export type { Action } from './action';
 export { Banner } from './Banner';
 export { Button } from './Button';
 export { Card } from './Card';
