@@ -1,9 +1,11 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { CHICAGO, LONDON, longPressMap, panMap, queryMarkers, renderApp, server, setUpServer } from '../support';
 import { pressButton } from '../support/spotting';
 import { openTab, waitForMapAt } from '../weather/steps';
-import { chooseDestination, findColumn, OAK_PARK } from './steps';
+import { chooseDestination, findColumn, OAK_PARK, stubEmptyRouteWithStaleProviderData } from './steps';
 
 const JOLIET = { lat: 41.525, lng: -88.082 };
 
@@ -21,6 +23,24 @@ test('keeps the destination across a restart', async () => {
   await app.restart();
 
   expect(await screen.findByRole('heading', { name: 'Oak Park' })).toBeOnTheScreen();
+});
+
+test('starts with the panel collapsed after a restart', async () => {
+  const app = await renderPanel();
+  expect(screen.UNSAFE_getByType(BottomSheet).props.index).toBe(1);
+
+  await app.restart();
+  await screen.findByRole('heading', { name: 'Oak Park' });
+
+  expect(screen.UNSAFE_getByType(BottomSheet).props.index).toBe(0);
+});
+
+test('stores the origin rounded to 0.01°', async () => {
+  await renderPanel();
+
+  const storedValue = await AsyncStorage.getItem('ambermile.destination');
+
+  expect(JSON.parse(storedValue!).state.fallbackOrigin).toEqual({ lat: 41.89, lng: -87.66 });
 });
 
 test('removes the destination on Clear', async () => {
@@ -88,6 +108,14 @@ test('withdraws an incident count of 0 offline', async () => {
   await app.setOnline(false);
 
   expect(await column.findByText('Incidents unknown')).toBeOnTheScreen();
+});
+
+test('withholds an incident count of 0 while provider data is stale', async () => {
+  stubEmptyRouteWithStaleProviderData();
+
+  await renderPanel();
+
+  expect(await (await findColumn('Destination')).findByText('Incidents unknown')).toBeOnTheScreen();
 });
 
 test('uses the earlier map centre as Here without a position', async () => {

@@ -100,7 +100,21 @@ describe('expireRoute', () => {
     expect(expireRoute(route, 10 * MINUTE_MS, now).departures).toEqual([9, 10].map(createDeparture));
   });
 
-  test('removes the departures after 60 minutes', () => {
-    expect(expireRoute(route, 61 * MINUTE_MS, now).departures).toEqual([]);
+  test('stops recommending a Good departure after 60 minutes', () => {
+    const departures = [{ ...createDeparture(9), isBest: true }];
+
+    expect(expireRoute({ ...route, departures }, 61 * MINUTE_MS, now).departures).toMatchObject([
+      { rating: null, isBest: false },
+    ]);
+  });
+
+  test('keeps a Poor departure after 60 minutes', () => {
+    const departures: Departure[] = [{ ...createDeparture(9), rating: 'poor' }];
+
+    expect(expireRoute({ ...route, departures }, 61 * MINUTE_MS, now).departures).toEqual(departures);
+  });
+
+  test('removes the last departure an hour after its time', () => {
+    expect(expireRoute(route, 10 * MINUTE_MS, new Date(createLocalTime(11))).departures).toEqual([]);
   });
 });

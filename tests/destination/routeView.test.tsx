@@ -1,12 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Polyline } from 'react-native-maps';
 
 import { colors } from '@/constants/theme';
 
-import { renderApp, server, setUpServer } from '../support';
+import { CHICAGO, renderApp, server, setUpServer } from '../support';
+import { waitUntilIdle } from '../support/lifecycle';
 import { pressButton } from '../support/spotting';
 import { stubForecast } from '../weather/steps';
-import { chooseDestination } from './steps';
+import { chooseDestination, stubEmptyRouteWithStaleProviderData } from './steps';
 
 setUpServer({ omittedSamples: ['incidents', 'radar'] });
 
@@ -73,6 +74,28 @@ test('says that no incidents are reported only while the answer is current', asy
 
   expect(await screen.findByText('Incidents unknown')).toBeOnTheScreen();
   expect(screen.queryByText(/^No (incidents|slowdowns) reported/)).not.toBeOnTheScreen();
+});
+
+test('does not say that the route is clear while provider data is stale', async () => {
+  stubEmptyRouteWithStaleProviderData();
+
+  await renderRouteView();
+
+  expect(await screen.findByText('Slowdowns unknown')).toBeOnTheScreen();
+  expect(screen.getByText('Incidents unknown')).toBeOnTheScreen();
+});
+
+test('requests the route from a new origin only after the device has moved 1 km', async () => {
+  const getOriginLats = () => server.proxy.getRequests('GET /route').map((url) => url.searchParams.get('originLat'));
+  const app = await renderRouteView();
+  await screen.findByText(/^Slowest/);
+
+  await app.setPosition({ ...CHICAGO, lat: 41.892 });
+  await waitUntilIdle();
+  await app.setPosition({ ...CHICAGO, lat: 41.9 });
+
+  await waitFor(() => expect(getOriginLats()).toContain('41.9'));
+  expect(getOriginLats()).not.toContain('41.892');
 });
 
 test('names where and when the weather turns bad, and the assumed speed', async () => {

@@ -1,5 +1,8 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 
+import type { RouteSummary } from '@/lib/api/generated';
+
+import { server } from '../support';
 import { pressButton } from '../support/spotting';
 
 export const OAK_PARK = { lat: 41.885, lng: -87.7845 };
@@ -12,6 +15,21 @@ export async function searchFor(text: string) {
 export async function chooseDestination(name = 'Oak Park') {
   await searchFor(name);
   await pressButton(new RegExp(`^${name}, Illinois`));
+}
+
+export function stubEmptyRouteWithStaleProviderData() {
+  const json: RouteSummary = {
+    distanceM: 10_700,
+    originIncidentCount: 0,
+    destinationIncidentCount: 0,
+    incidents: [],
+    totalCount: 0,
+    isProviderDataStale: true,
+    slowSegments: [],
+    assumedSpeedMs: 22.2,
+    departures: [],
+  };
+  server.proxy.stubRoute('GET /route', { json });
 }
 
 /** Returns queries for one column of the Destination panel. */

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { CHICAGO, LONDON, panMap, renderApp, server, setUpServer } from '../support';
 import { setUpLifecycle, suspendApp, waitUntilIdle } from '../support/lifecycle';
+import { pressButton } from '../support/spotting';
 import { openTab, renderWeatherStation, stubAlerts, stubForecast, waitForMapAt } from './steps';
 
 setUpServer({ omittedSamples: ['incidents', 'radar'] });
@@ -72,6 +73,14 @@ test('says that Here is the map centre without a position', async () => {
   await renderApp({ path: '/forecast', permission: 'denied' });
 
   expect(await screen.findByText('Without your location, Here is the map centre.')).toBeOnTheScreen();
+});
+
+test('asks for the location from that notice', async () => {
+  await renderApp({ path: '/forecast', permission: 'undetermined' });
+
+  await pressButton('Locate me');
+
+  expect(await screen.findByText(/^Chicago · updated/)).toBeOnTheScreen();
 });
 
 test('stops showing a cached Good after 60 minutes', async () => {

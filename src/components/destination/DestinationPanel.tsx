@@ -10,7 +10,13 @@ import { measureDistanceM } from '@/lib/geo';
 import { useRoleLocation } from '@/lib/hooks/useRoleLocation';
 import { useRouteSummary } from '@/lib/queries/route';
 import { useAlerts, useWeather } from '@/lib/queries/weather';
-import { clearDestination, setRouteViewOpen, type Destination } from '@/lib/stores/destination';
+import {
+  clearDestination,
+  setPanelCollapsed,
+  setRouteViewOpen,
+  useDestinationStore,
+  type Destination,
+} from '@/lib/stores/destination';
 import { useUnits } from '@/lib/stores/settings';
 import { formatDistance } from '@/lib/units';
 
@@ -25,6 +31,7 @@ interface DestinationPanelProps {
 }
 
 export function DestinationPanel({ destination, onHeightChange }: DestinationPanelProps): ReactElement {
+  const isCollapsed = useDestinationStore((state) => state.isPanelCollapsed);
   const originLocation = useRoleLocation('origin');
   const destinationLocation = useRoleLocation('destination');
   const origin = originLocation.point;
@@ -35,6 +42,7 @@ export function DestinationPanel({ destination, onHeightChange }: DestinationPan
   const destinationWeather = useWeather(destination, 'destination');
   const destinationAlerts = useAlerts(destination, 'destination');
   const route = useRouteSummary(origin, destination);
+  const incidentStatus = route.data?.isProviderDataStale ? 'unavailable' : route.status;
 
   const sources = [originWeather, destinationWeather, route, originAlerts, destinationAlerts];
   const outdatedSources = sources.filter((source) => source.status !== 'current');
@@ -43,6 +51,8 @@ export function DestinationPanel({ destination, onHeightChange }: DestinationPan
 
   return (
     <Sheet
+      isCollapsed={isCollapsed}
+      onCollapsedChange={setPanelCollapsed}
       maxHeightRatio={MAX_HEIGHT_RATIO}
       onHeightChange={onHeightChange}
       collapsibleHeader={
@@ -60,14 +70,14 @@ export function DestinationPanel({ destination, onHeightChange }: DestinationPan
           weather={originWeather}
           alerts={originAlerts}
           incidentCount={route.data?.originIncidentCount}
-          incidentStatus={route.status}
+          incidentStatus={incidentStatus}
         />
         <LocationColumn
           location={destinationLocation}
           weather={destinationWeather}
           alerts={destinationAlerts}
           incidentCount={route.data?.destinationIncidentCount}
-          incidentStatus={route.status}
+          incidentStatus={incidentStatus}
         />
       </View>
       <View style={styles.row}>

@@ -16,11 +16,6 @@ export function DestinationSheet({ onHeightChange }: DestinationSheetProps): Rea
   return isRouteViewOpen ? (
     <RouteView destination={destination} onHeightChange={onHeightChange} />
   ) : (
-    <DestinationPanel
-      // A new destination raises a collapsed panel.
-      key={`${destination.lat},${destination.lng}`}
-      destination={destination}
-      onHeightChange={onHeightChange}
-    />
+    <DestinationPanel destination={destination} onHeightChange={onHeightChange} />
   );
 }

@@ -37,6 +37,7 @@ export function RouteView({ destination, onHeightChange }: RouteViewProps): Reac
   const distanceM = measureDistanceM(origin.point, destination);
   const distance = formatDistance(distanceM, useUnits());
   const { data, status } = route;
+  const isCurrent = status === 'current' && !data?.isProviderDataStale;
 
   // Fitting again for each new position would undo the user's panning.
   const fitGuideLine = useEffectEvent(() => {
@@ -63,12 +64,12 @@ export function RouteView({ destination, onHeightChange }: RouteViewProps): Reac
         <>
           <RouteStrip
             route={data}
-            isCurrent={status === 'current'}
+            isCurrent={isCurrent}
             originLabel={origin.label}
             destinationLabel={destination.name}
           />
           <TripForecast route={data} />
-          <RouteIncidentList route={data} isCurrent={status === 'current'} />
+          <RouteIncidentList route={data} isCurrent={isCurrent} />
         </>
       )}
       {!data && status === 'loading' && (

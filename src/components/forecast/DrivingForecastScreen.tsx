@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AlertRow } from '@/components/alerts/AlertRow';
+import { useLocateMe } from '@/components/map/controls/useLocateMe';
 import { CachedDataBanner } from '@/components/status/CachedDataBanner';
 import { LoadFailure } from '@/components/status/LoadFailure';
 import { Banner, Card, ListGroup, ScrollScreen, SegmentedControl } from '@/components/ui';
@@ -27,6 +28,7 @@ const HOUR_COUNT = 4;
 function RoleSelector({ value }: { value: LocationRole }): ReactElement {
   const hasDestination = useDestinationStore((state) => state.destination !== null);
   const isOriginMapCenter = useOrigin().isMapCenter;
+  const { locateMe } = useLocateMe();
   const roles: LocationRole[] = hasDestination ? ['origin', 'mapCenter', 'destination'] : ['origin', 'mapCenter'];
   return (
     <>
@@ -37,7 +39,12 @@ function RoleSelector({ value }: { value: LocationRole }): ReactElement {
         onChange={(role) => router.setParams({ role })}
       />
       {value === 'origin' && isOriginMapCenter && (
-        <Banner icon="crosshairs-question" tone="neutral" message="Without your location, Here is the map centre." />
+        <Banner
+          icon="crosshairs-question"
+          tone="neutral"
+          message="Without your location, Here is the map centre."
+          action={{ label: 'Locate me', onPress: locateMe }}
+        />
       )}
     </>
   );

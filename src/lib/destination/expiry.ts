@@ -1,19 +1,20 @@
-import { isAfter } from 'date-fns';
+import type { Departure, RouteSummary } from '@/lib/api/generated';
+import { getCurrentStatus } from '@/lib/reports/rules';
+import { MAX_GOOD_RATING_AGE_MS, removeGoodRating, removePastHours } from '@/lib/weather/expiry';
 
-import type { RouteSummary } from '@/lib/api/generated';
-import { MAX_GOOD_RATING_AGE_MS } from '@/lib/weather/expiry';
+/** An old forecast can still warn, but it cannot recommend. */
+function removeRecommendation(departure: Departure): Departure {
+  return { ...removeGoodRating(departure), isBest: false };
+}
 
-/** Returns `route` without the incidents and departures that are over at `now`, `ageMs` after it was received. */
+/** Returns what still holds of `route` at `now`, `ageMs` after the device received it. */
 export function expireRoute<Route extends RouteSummary>(route: Route, ageMs: number, now: Date): Route {
-  const incidents = route.incidents.filter(({ expiresAt }) => !expiresAt || isAfter(expiresAt, now));
-  const departures = route.departures.filter((_, index) => {
-    const nextDeparture = route.departures[index + 1];
-    return !nextDeparture || isAfter(nextDeparture.departsAt, now);
-  });
+  const incidents = route.incidents.filter((incident) => getCurrentStatus(incident, now) === 'active');
+  const departures = removePastHours(route.departures, (departure) => departure.departsAt, now.getTime());
   return {
     ...route,
     incidents,
     totalCount: route.totalCount - (route.incidents.length - incidents.length),
-    departures: ageMs > MAX_GOOD_RATING_AGE_MS ? [] : departures,
+    departures: ageMs > MAX_GOOD_RATING_AGE_MS ? departures.map(removeRecommendation) : departures,
   };
 }

@@ -3,12 +3,12 @@
 import { isAfter } from 'date-fns';
 import { millisecondsInHour } from 'date-fns/constants';
 
-import type { AlertList, DrivingForecast, HourlyForecast, Rating, WeatherSnapshot } from '@/lib/api/generated';
+import type { AlertList, DrivingForecast, Rating, WeatherSnapshot } from '@/lib/api/generated';
 
 export const MAX_GOOD_RATING_AGE_MS = millisecondsInHour;
 const FORECAST_WINDOW_MS = 3 * millisecondsInHour;
 
-function removeGoodRating<Rated extends { rating: Rating | null }>(rated: Rated): Rated {
+export function removeGoodRating<Rated extends { rating: Rating | null }>(rated: Rated): Rated {
   return rated.rating === 'good' ? { ...rated, rating: null } : rated;
 }
 
@@ -26,12 +26,10 @@ function clearDrivingForecast(forecast: DrivingForecast): DrivingForecast {
   return { ...forecast, rating: null, hazards: [], precipitationType: null, factors };
 }
 
-function removePastHours(hours: HourlyForecast[], nowMs: number): HourlyForecast[] {
-  return hours.filter((hour, index) => {
-    const nextHour = hours[index + 1];
-    const endMs = nextHour ? Date.parse(nextHour.startsAt) : Date.parse(hour.startsAt) + millisecondsInHour;
-    return endMs > nowMs;
-  });
+/** Each of `hours` ends when the next one starts, and the last one an hour after its start. */
+export function removePastHours<Hour>(hours: Hour[], getStart: (hour: Hour) => string, nowMs: number): Hour[] {
+  const startsMs = hours.map((hour) => Date.parse(getStart(hour)));
+  return hours.filter((_, index) => (startsMs.at(index + 1) ?? startsMs[index] + millisecondsInHour) > nowMs);
 }
 
 /** Returns what still holds of `snapshot`, `ageMs` after the device received it. */
@@ -39,7 +37,7 @@ export function expireForecast(snapshot: WeatherSnapshot, ageMs: number): Weathe
   const { drivingForecast, hourlyForecast } = ageMs > MAX_GOOD_RATING_AGE_MS ? removeGoodRatings(snapshot) : snapshot;
   return {
     ...snapshot,
-    hourlyForecast: removePastHours(hourlyForecast, Date.parse(snapshot.fetchedAt) + ageMs),
+    hourlyForecast: removePastHours(hourlyForecast, (hour) => hour.startsAt, Date.parse(snapshot.fetchedAt) + ageMs),
     drivingForecast: ageMs > FORECAST_WINDOW_MS ? clearDrivingForecast(drivingForecast) : drivingForecast,
   };
 }

@@ -1,4 +1,4 @@
-/** Routes carry a role instead of a coordinate, which would reach the crash reporter's breadcrumbs. */
+/** Routes carry a location's role, so that the navigation history holds no coordinates. */
 
 import { router } from 'expo-router';
 
