@@ -5,7 +5,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { CHICAGO, LONDON, longPressMap, panMap, queryMarkers, renderApp, server, setUpServer } from '../support';
 import { pressButton } from '../support/spotting';
 import { openTab, waitForMapAt } from '../weather/steps';
-import { chooseDestination, findColumn, OAK_PARK, stubEmptyRouteWithStaleProviderData } from './steps';
+import { chooseDestination, findColumn, OAK_PARK, stubRouteSummary } from './steps';
 
 const JOLIET = { lat: 41.525, lng: -88.082 };
 
@@ -111,7 +111,7 @@ test('withdraws an incident count of 0 offline', async () => {
 });
 
 test('withholds an incident count of 0 while provider data is stale', async () => {
-  stubEmptyRouteWithStaleProviderData();
+  stubRouteSummary({ isProviderDataStale: true });
 
   await renderPanel();
 

@@ -17,17 +17,19 @@ export async function chooseDestination(name = 'Oak Park') {
   await pressButton(new RegExp(`^${name}, Illinois`));
 }
 
-export function stubEmptyRouteWithStaleProviderData() {
+/** Answers `GET /route` with an empty route that has `fields`. */
+export function stubRouteSummary(fields: Partial<RouteSummary>) {
   const json: RouteSummary = {
     distanceM: 10_700,
     originIncidentCount: 0,
     destinationIncidentCount: 0,
     incidents: [],
     totalCount: 0,
-    isProviderDataStale: true,
+    isProviderDataStale: false,
     slowSegments: [],
     assumedSpeedMs: 22.2,
     departures: [],
+    ...fields,
   };
   server.proxy.stubRoute('GET /route', { json });
 }
