@@ -1,4 +1,8 @@
-import { differenceInCalendarDays, differenceInMinutes, format, isSameYear, type DateArg } from 'date-fns';
+import type { DateArg } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { getCalendars } from 'expo-localization';
 

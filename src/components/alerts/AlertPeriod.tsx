@@ -1,4 +1,4 @@
-import { isAfter } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 

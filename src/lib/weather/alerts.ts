@@ -1,4 +1,4 @@
-import { isAfter } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
 
 import { SEVERITY_STYLES } from '@/constants/alertSeverities';
 import type { IconName } from '@/constants/icons';

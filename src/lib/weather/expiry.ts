@@ -1,6 +1,6 @@
 /** Removes from a cached answer whatever the passing of time has invalidated. */
 
-import { isAfter } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { AlertList, DrivingForecast, Rating, WeatherSnapshot } from '@/lib/api/generated';
