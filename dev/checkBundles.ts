@@ -32,5 +32,8 @@ for (const platform of PLATFORMS) {
   assert(sources.includes('/src/Root.tsx'), `${platform} source map does not list /src/Root.tsx`);
   const developmentSources = sources.filter((source) => /^\/(dev|tests)\//.test(source));
   assert.deepEqual(developmentSources, [], `${platform} bundle contains ${developmentSources.join(', ')}`);
-  assert(bundleBytes <= MAX_BUNDLE_BYTES, `${platform} bundle has ${bundleBytes} bytes; the limit is ${MAX_BUNDLE_BYTES}`);
+  assert(
+    bundleBytes <= MAX_BUNDLE_BYTES,
+    `${platform} bundle has ${bundleBytes} bytes; the limit is ${MAX_BUNDLE_BYTES}`,
+  );
 }
