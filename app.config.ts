@@ -36,7 +36,7 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportsRTL: false }],
     'expo-web-browser',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [

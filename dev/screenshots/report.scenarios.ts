@@ -16,6 +16,10 @@ test('posting a report', async ({ app, page, server }) => {
   await page.getByLabel("Map of the report's location").click({ position: { x: 235, y: 55 } });
   await app.captureScreenshot('report-filled');
 
+  await page.getByRole('button', { name: 'Close' }).click();
+  await app.captureScreenshot('report-discard');
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+
   await postButton.click();
   await page.getByText('Report posted').waitFor();
   await app.captureScreenshot('map-report-posted');

@@ -5,6 +5,7 @@ import { persistQueryCache } from '@/lib/queries/persistence';
 import { createQueryClient } from '@/lib/queries/queryClient';
 import type { Services } from '@/lib/services';
 import { restorePersistedStores } from '@/lib/stores/createPersistedStore';
+import { restoreExpiredSession } from '@/lib/stores/reportQueue';
 import { persistSession } from '@/lib/stores/session';
 
 export interface AppRuntime {
@@ -17,6 +18,7 @@ export async function startApp(services: Services): Promise<AppRuntime> {
   configureApiClient(services.apiUrl);
   const queryClient = createQueryClient(services);
   const [stopSessionPersistence] = await Promise.all([persistSession(services), restorePersistedStores()]);
+  restoreExpiredSession();
   // The cache's slots are a persisted store, so the cache is restored last.
   const stopCachePersistence = await persistQueryCache(queryClient);
 

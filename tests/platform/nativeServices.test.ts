@@ -37,6 +37,18 @@ describe('location', () => {
     expect(await nativeLocation.getPermission()).toBe('blocked');
   });
 
+  test('starts a rejected watch again, without the settings dialog', async () => {
+    jest.useFakeTimers();
+    const watchPosition = jest.mocked(Location.watchPositionAsync);
+    watchPosition.mockReset().mockRejectedValue(new Error('location is off'));
+
+    const stopWatching = nativeLocation.watchPosition('navigation', jest.fn());
+    await jest.advanceTimersByTimeAsync(5000);
+    stopWatching();
+
+    expect(watchPosition.mock.calls.map(([options]) => options.mayShowUserSettingsDialog)).toEqual([false, false]);
+  });
+
   test('stops a watch that is cancelled before it has started', async () => {
     const remove = jest.fn();
     jest.mocked(Location.watchPositionAsync).mockResolvedValue({ remove });

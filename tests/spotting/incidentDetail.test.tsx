@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { selectIncident } from '@/lib/stores/mapPanel';
 
 import { pressMarker, queryMarkers, findMarker, renderApp, server, setUpServer } from '../support';
 import {
@@ -49,6 +51,17 @@ describe('reading', () => {
     await renderApp({ path });
 
     expect(await screen.findByText('Until further notice')).toBeVisible();
+  });
+
+  test("a reopened report shows the map's newer counts while its own request is pending", async () => {
+    const { path, incident } = await createReport();
+    await renderApp({ path });
+    await pressButton('Close');
+    server.proxy.stubRoute(`GET /incidents/${incident.id}`, 'hang');
+
+    await act(async () => selectIncident({ ...incident, confirmCount: 2 }));
+
+    expect(await screen.findByLabelText('Confirms: 2')).toBeVisible();
   });
 
   test('a report that was deleted since the map loaded is no longer active', async () => {

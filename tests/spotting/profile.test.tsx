@@ -6,6 +6,7 @@ import {
   createPosition,
   fillField,
   findToast,
+  openTab,
   postReport,
   pressButton,
   SERVICE_UNAVAILABLE,
@@ -55,11 +56,11 @@ test('lists a dismissed report as past', async () => {
 test('lists a report that was posted since Profile was last open', async () => {
   await renderApp({ path: '/profile', user: await server.createUser(), position: createPosition() });
   await screen.findByLabelText('Reports: 0');
-  await pressButton('Map tab');
+  await openTab('Map');
   await postReport('Debris');
   await findToast('Report posted');
 
-  await pressButton('Profile tab');
+  await openTab('Profile');
 
   expect(await screen.findByRole('button', { name: /Debris/ })).toBeVisible();
 });
@@ -102,8 +103,8 @@ test('stores no token with an answer whose refresh failed', async () => {
   await screen.findByLabelText('Reports: 0');
   server.proxy.stubRoute('GET /me', SERVICE_UNAVAILABLE);
 
-  await pressButton('Map tab');
-  await pressButton('Profile tab');
+  await openTab('Map');
+  await openTab('Profile');
   await waitFor(async () => expect(await readStoredCache()).toMatch(/"errorUpdateCount":[1-9]/));
 
   expect(await readStoredCache()).not.toContain(user.session.token);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { measureDistanceM } from '@/lib/geo';
 
-import { dragMarker, findMarker, renderApp, server, setUpServer } from '../support';
+import { dragMarker, findMarker, LONDON, panMap, renderApp, server, setUpServer } from '../support';
 import {
   createPosition,
   fillField,
@@ -44,6 +44,15 @@ describe('the form', () => {
 
     await findToast('Report posted');
     expect(await user.listOwnIncidents()).toMatchObject([{ note }]);
+  });
+
+  test('brings the map back to the posted report', async () => {
+    await renderSignedIn();
+    await panMap(LONDON);
+
+    await postReport('Debris');
+
+    expect(await findMarker(/Debris, community report/)).toBeDefined();
   });
 
   test('flags a note of 141 characters', async () => {
@@ -148,6 +157,14 @@ describe('the marker', () => {
     expect(measureDistanceM(position, incident)).toBeCloseTo(2000, -1);
   });
 
+  test('has to be dragged when the position is approximate', async () => {
+    await renderApp({ user: await server.createUser(), position: { ...createPosition(), accuracyM: 3000 } });
+
+    await postReport('Accident');
+
+    expect(await screen.findByText('Drag the pin to the exact spot first.')).toBeVisible();
+  });
+
   test('is not placed at a position older than 60 seconds', async () => {
     const position = { ...createPosition(), timestampMs: Date.now() - 61_000 };
 
@@ -183,6 +200,16 @@ describe('a duplicate', () => {
 
     await findToast('Report confirmed');
     expect((await reporter.getIncident(id)).confirmCount).toBe(1);
+  });
+
+  test('can be confirmed although its details fail to load', async () => {
+    const { position } = await renderSignedIn();
+    const { id } = await (await server.createUser()).createIncident({ type: 'pothole', ...position });
+    server.proxy.stubRoute(`GET /incidents/${id}`, 'network_error');
+
+    await postReport('Pothole');
+
+    expect(await screen.findByRole('button', { name: 'Confirm that report' })).toBeEnabled();
   });
 
   test("offers to view the user's own report", async () => {

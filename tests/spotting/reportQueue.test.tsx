@@ -8,6 +8,7 @@ import { findMarker, renderApp, server, setUpServer } from '../support';
 import {
   createPosition,
   findToast,
+  openTab,
   postReport,
   pressButton,
   readStoredQueue,
@@ -75,12 +76,32 @@ describe('a queued report', () => {
     expect(await findToast('Too old to post')).toBeOnTheScreen();
   });
 
+  test('puts a badge on the Profile tab once it is refused', async () => {
+    const { app } = await queueOfflineReport();
+    await backdateQueuedReport(61);
+
+    await app.setOnline(true);
+
+    expect(await screen.findByLabelText('Profile tab, 1 not sent')).toBeVisible();
+  });
+
+  test('still asks for a sign-in after a restart when its session has expired', async () => {
+    const { app, user } = await queueOfflineReport();
+    await user.deleteSession();
+    await app.setOnline(true);
+    await findToast('Sign in again to send it');
+
+    await app.restart({ path: '/profile' });
+
+    expect(await screen.findByText('Sign in again to send any saved reports.')).toBeVisible();
+  });
+
   test('links to the report that it turned out to duplicate', async () => {
     const { app, position } = await queueOfflineReport();
     await (await server.createUser()).createIncident({ type: 'accident', ...position });
 
     await app.setOnline(true);
-    await pressButton('Profile tab');
+    await openTab('Profile');
     await pressButton('View');
 
     expect(await screen.findByText('Is it still there?')).toBeVisible();
@@ -131,7 +152,7 @@ describe('a queued report', () => {
 
   test('is discarded by Sign out only after a warning', async () => {
     await queueOfflineReport();
-    await pressButton('Profile tab');
+    await openTab('Profile');
 
     await pressButton('Sign out');
     await screen.findByText('Signing out discards 1 unsent report.');

@@ -15,7 +15,9 @@ test.each([
 ])('a marker %i m away across longitude 180 with isMoved %s is %s', (distanceM, isMoved, expectedStatus) => {
   const device = { lat: -16.8, lng: 179.999 };
 
-  expect(checkMarker({ ...offsetCoordinate(device, 90, distanceM), isMoved }, device)).toBe(expectedStatus);
+  expect(checkMarker({ ...offsetCoordinate(device, 90, distanceM), isMoved, isApproximate: false }, device)).toBe(
+    expectedStatus,
+  );
 });
 
 test.each([

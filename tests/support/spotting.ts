@@ -33,6 +33,11 @@ export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
+/** A tab has the button role on iOS and the tab role on Android, so it is found by its label. */
+export async function openTab(title: string) {
+  await userEvent.press(await screen.findByLabelText(new RegExp(`^${title} tab`)));
+}
+
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { IncidentDescription } from '@/components/incidents/IncidentDescription';
 import { Button, IncidentIcon, LoadingRow, Sheet, SheetHeader } from '@/components/ui';
-import type { Incident } from '@/lib/api/generated';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { openIncident, returnToMap } from '@/lib/navigation';
 import { useIncident, useVote } from '@/lib/queries/incidents';
@@ -16,7 +15,7 @@ interface DuplicateSheetProps {
 
 /** Shows the report that a refused one duplicates, and offers to confirm it or, for the user's own, to view it. */
 export function DuplicateSheet({ existingId, onClose }: DuplicateSheetProps): ReactElement {
-  const { data: incident, error, isLoading } = useIncident(existingId);
+  const { data: incident, isLoading } = useIncident(existingId);
 
   return (
     <Sheet hasBackdrop hasBottomInset onClose={onClose}>
@@ -26,20 +25,20 @@ export function DuplicateSheet({ existingId, onClose }: DuplicateSheetProps): Re
         leading={incident && <IncidentIcon type={incident.type} size={52} />}
       />
       {isLoading && <LoadingRow />}
-      {incident ? <IncidentDescription incident={incident} /> : <ErrorBanner error={error} />}
-      {incident?.isOwn === true && <Button icon="map-marker" label="View" onPress={() => openIncident(incident)} />}
-      {incident?.isOwn === false && <ConfirmButton incident={incident} />}
+      {incident && <IncidentDescription incident={incident} />}
+      {incident?.isOwn && <Button icon="map-marker" label="View" onPress={() => openIncident(incident)} />}
+      {!isLoading && !incident?.isOwn && <ConfirmButton incidentId={existingId} />}
       <Button variant="secondary" label="Change my report" onPress={onClose} />
     </Sheet>
   );
 }
 
-function ConfirmButton({ incident }: { incident: Incident }): ReactElement {
+function ConfirmButton({ incidentId }: { incidentId: string }): ReactElement {
   const vote = useVote();
 
   function confirmIncident(): void {
     vote.mutate(
-      { incidentId: incident.id, kind: 'confirm' },
+      { incidentId, kind: 'confirm' },
       {
         onSuccess: () => {
           playSuccessHaptic();

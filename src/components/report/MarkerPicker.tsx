@@ -30,6 +30,7 @@ interface MarkerPickerProps {
 export function MarkerPicker({ center, marker, type, onMove, onReset }: MarkerPickerProps): ReactElement {
   const units = useUnits();
   const position = usePosition() ?? center;
+  const markerStatus = checkMarker(marker, position);
   const distanceM = measureDistanceM(marker, position);
   const distance = formatDistance(distanceM, units);
   const maxDistance = formatDistance(MAX_MOVED_MARKER_DISTANCE_M, units);
@@ -51,7 +52,10 @@ export function MarkerPicker({ center, marker, type, onMove, onReset }: MarkerPi
 
   return (
     <Card isPadded={false}>
-      {checkMarker(marker, position) === 'too_far' && (
+      {markerStatus === 'approximate' && (
+        <Banner icon="crosshairs-question" message="Your location is only approximate." style={styles.banner} />
+      )}
+      {markerStatus === 'too_far' && (
         <Banner
           icon="map-marker-alert"
           tone="poor"

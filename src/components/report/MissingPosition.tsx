@@ -1,7 +1,7 @@
-import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { OPEN_SETTINGS_ACTION } from '@/components/map/controls/useLocateMe';
 import { Button, Card, Icon, Text } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import { usePositionStore } from '@/lib/stores/position';
@@ -34,7 +34,7 @@ export function MissingPosition({ isLocating, onRetry }: MissingPositionProps): 
         Reports are pinned to where you are.
       </Text>
       {permission === 'blocked' ? (
-        <Button size="small" variant="secondary" label="Open Settings" onPress={() => void openSettings()} />
+        <Button size="small" variant="secondary" {...OPEN_SETTINGS_ACTION} />
       ) : (
         <Button size="small" variant="secondary" label={isGranted ? 'Try again' : 'Allow location'} onPress={onRetry} />
       )}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Banner, Button, ConfirmDialog, Section } from '@/components/ui';
+import { Banner, Button, Section, Sheet, SheetHeader } from '@/components/ui';
 import { useReportForm } from '@/lib/reports/useReportForm';
 import { useReportMarker } from '@/lib/reports/useReportMarker';
 
@@ -61,18 +61,20 @@ export function NewReportForm(): ReactElement {
       {submitError?.kind === 'duplicate' && (
         <DuplicateSheet existingId={submitError.existingId} onClose={clearSubmitError} />
       )}
-      <ConfirmDialog
-        isVisible={submitError?.kind === 'device_moved'}
-        title="Keep the pin there?"
-        message="You've moved on since you started this report."
-        confirmLabel="Keep it and post"
-        cancelLabel="Move it to me"
-        onConfirm={() => {
-          if (marker) moveMarker(marker);
-          formik.handleSubmit();
-        }}
-        onCancel={resetMarkerAndError}
-      />
+      {submitError?.kind === 'device_moved' && marker && (
+        <Sheet hasBackdrop hasBottomInset onClose={clearSubmitError}>
+          <SheetHeader title="Keep the pin there?" subtitle="You've moved on since you started this report." />
+          <Button
+            icon="send"
+            label="Keep it and post"
+            onPress={() => {
+              moveMarker(marker);
+              formik.handleSubmit();
+            }}
+          />
+          <Button variant="secondary" icon="crosshairs-gps" label="Move it to me" onPress={resetMarkerAndError} />
+        </Sheet>
+      )}
       <DiscardGuard
         title="Discard this report?"
         isEnabled={values.note.trim() !== '' && !isSubmitting && submitError?.kind !== 'duplicate'}

@@ -13,7 +13,12 @@ export function ReportFormScreen({ footer, children }: { footer: ReactNode; chil
   }, []);
 
   return (
-    <FormScreen footer={footer} scrollViewRef={scrollViewRef as RefObject<ScrollView>}>
+    <FormScreen
+      footer={footer}
+      scrollViewRef={scrollViewRef as RefObject<ScrollView>}
+      // On Android the scroll view shrinks only after `keyboardDidShow`.
+      onLayout={() => Keyboard.isVisible() && scrollViewRef.current?.scrollToEnd()}
+    >
       {children}
     </FormScreen>
   );

@@ -10,11 +10,12 @@ export type IncidentDetail = IncidentSummary & Partial<Incident> & Pick<Incident
 
 /** Completes `summary` with the server's current answer, as far as there is one. */
 export function useIncidentDetail(summary: IncidentSummary): IncidentDetail {
-  const { data, error } = useIncident(summary.id);
+  const { data, error, isFetchedAfterMount } = useIncident(summary.id);
   const displayName = useSession()?.displayName;
   const now = useNow();
 
-  const incident = data ?? summary;
+  // An answer that was cached during an earlier visit can be older than the summary that opened this one.
+  const incident = data && isFetchedAfterMount ? data : { ...data, ...summary };
   const isDeleted = error !== null && classifyError(error).code === 'not_found';
   return {
     ...incident,

@@ -25,7 +25,7 @@ function getIncidentKey(incidentId: string, userId: string | undefined): unknown
   return [...INCIDENT_KEY, incidentId, userId];
 }
 
-export function invalidateIncident(queryClient: QueryClient, incidentId: string): void {
+function invalidateIncident(queryClient: QueryClient, incidentId: string): void {
   void queryClient.invalidateQueries({ queryKey: [...INCIDENT_KEY, incidentId] });
 }
 

@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
 import { useFormik, type FormikProps } from 'formik';
 import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { describeFailure, formatRetryAdvice } from '@/lib/api/errorMessages';
 import type { ReportType } from '@/lib/api/generated';
 import { useLocateDevice } from '@/lib/hooks/useLocateDevice';
+import { CITY_ZOOM } from '@/lib/map/camera';
 import { returnToMap } from '@/lib/navigation';
 import { removeReport } from '@/lib/stores/reportQueue';
 import { useSessionStore } from '@/lib/stores/session';
+import { centerMap } from '@/lib/stores/viewport';
 import { showToast } from '@/lib/toast';
 import { collectErrors, normalizeText, validateNote } from '@/lib/validation';
 
@@ -22,7 +25,7 @@ interface ReportValues {
 }
 
 /** Why Submit left the user on the form. */
-export type SubmitError =
+type SubmitError =
   { kind: 'device_moved' } | { kind: 'duplicate'; existingId: string } | { kind: 'refused'; message: string };
 
 interface ReportForm {
@@ -45,8 +48,9 @@ function findSubmitError({ status, lastFailure }: PendingReport): SubmitError | 
   return status === 'rejected' && lastFailure ? { kind: 'refused', message: describeFailure(lastFailure) } : null;
 }
 
-function leaveForm(): void {
+function leaveForm(marker: ReportMarker): void {
   if (useSessionStore.getState().session) {
+    centerMap(marker, CITY_ZOOM);
     returnToMap();
   } else {
     router.replace('/auth/sign-in');
@@ -79,6 +83,9 @@ export function useReportForm(marker: ReportMarker | null): ReportForm {
     if (markerStatus === 'needs_confirmation') {
       return { kind: 'device_moved' };
     }
+    if (markerStatus === 'approximate') {
+      return { kind: 'refused', message: 'Drag the pin to the exact spot first.' };
+    }
     if (markerStatus === 'too_far') {
       return { kind: 'refused', message: 'Move the pin closer to you first.' };
     }
@@ -103,7 +110,7 @@ export function useReportForm(marker: ReportMarker | null): ReportForm {
       }
     }
     announceSendResult(result);
-    if (isFormOpen) leaveForm();
+    if (isFormOpen) leaveForm(marker);
     return null;
   }
 
@@ -112,6 +119,7 @@ export function useReportForm(marker: ReportMarker | null): ReportForm {
     validate: ({ note }) => collectErrors({ note: validateNote(note) }),
     // Returning no promise keeps `isSubmitting` set while the screen closes, so a second tap cannot post again.
     onSubmit: (values, { setSubmitting }) => {
+      Keyboard.dismiss();
       setSubmitError(null);
       void submitValues(values).then((error) => {
         // The user can close the screen while it waits for a position.

@@ -2,11 +2,12 @@ import { useEffect, useState } from 'react';
 
 import type { Coordinate } from '@/lib/geo';
 import { isPositionFresh, useLocateDevice } from '@/lib/hooks/useLocateDevice';
+import { useServices, type DevicePosition } from '@/lib/services';
 import { usePositionStore } from '@/lib/stores/position';
 
-import type { ReportMarker } from './rules';
+import { isPositionApproximate, type ReportMarker } from './rules';
 
-export interface ReportMarkerState {
+interface ReportMarkerState {
   /** The device position at which the marker started; null until there is one. */
   initialPosition: Coordinate | null;
   marker: ReportMarker | null;
@@ -18,8 +19,9 @@ export interface ReportMarkerState {
 
 /** The marker of a new report. It starts at the first fresh position and does not follow the device after that. */
 export function useReportMarker(): ReportMarkerState {
+  const { location } = useServices();
   const locateDevice = useLocateDevice();
-  const [initialPosition, setInitialPosition] = useState<Coordinate | null>(null);
+  const [initialPosition, setInitialPosition] = useState<DevicePosition | null>(null);
   const [movedPosition, setMovedPosition] = useState<Coordinate | null>(null);
   const [isLocating, setIsLocating] = useState(true);
 
@@ -39,10 +41,17 @@ export function useReportMarker(): ReportMarkerState {
     });
   }, [initialPosition]);
 
+  // The position that the map tracks saves battery, so a measurement at high accuracy can improve on it.
+  const isApproximate = initialPosition !== null && isPositionApproximate(initialPosition);
+  useEffect(() => {
+    if (!isApproximate) return;
+    void location.getPosition().then((position) => position && setInitialPosition(position));
+  }, [isApproximate, location]);
+
   const position = movedPosition ?? initialPosition;
   return {
     initialPosition,
-    marker: position && { lat: position.lat, lng: position.lng, isMoved: movedPosition !== null },
+    marker: position && { lat: position.lat, lng: position.lng, isMoved: movedPosition !== null, isApproximate },
     isLocating,
     moveMarker: setMovedPosition,
     resetMarker: () => {

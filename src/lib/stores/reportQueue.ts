@@ -6,7 +6,7 @@ import type { Coordinate } from '@/lib/geo';
 import { pendingReportSchema, type PendingReport } from '@/lib/reports/pendingReport';
 
 import { createPersistedStore } from './createPersistedStore';
-import { useSession } from './session';
+import { useSession, useSessionStore } from './session';
 
 interface ReportQueueState {
   /** Every account's unsent reports, oldest first. */
@@ -42,6 +42,22 @@ export function removeReport(localId: string): void {
 /** Gives a failed report a new set of attempts. */
 export function retryReport(localId: string): void {
   updateReport(localId, { status: 'queued', attempts: 0, nextAttemptAtMs: 0, lastFailure: undefined });
+}
+
+/** Sign out discards an account's reports, so one that is stored without a session outlived its session. */
+export function restoreExpiredSession(): void {
+  const report = useReportQueueStore.getState().reports.at(-1);
+  if (report && !useSessionStore.getState().session) {
+    useSessionStore.setState({ expiredUserId: report.userId });
+  }
+}
+
+/** Counts the reports that wait for the user: failed ones, refused ones, and those of an expired session. */
+export function useBlockedReportCount(): number {
+  const { session, expiredUserId } = useSessionStore();
+  const isBlocked = ({ userId, status }: PendingReport): boolean =>
+    userId === expiredUserId || (userId === session?.userId && status !== 'queued');
+  return useReportQueueStore((state) => state.reports.filter(isBlocked).length);
 }
 
 /** Returns the signed-in account's unsent reports. */

@@ -3,6 +3,7 @@ import * as Location from 'expo-location';
 import type { DevicePosition, LocationPermission, LocationService } from '../types';
 
 const POSITION_TIMEOUT_MS = 10_000;
+const WATCH_RETRY_DELAY_MS = 5000;
 
 const WATCH_OPTIONS = {
   balanced: { accuracy: Location.Accuracy.Balanced, timeInterval: 5000, distanceInterval: 25 },
@@ -56,10 +57,27 @@ export const nativeLocation: LocationService = {
   },
 
   watchPosition(accuracy, listener) {
-    // The watch is rejected while location is off or not permitted; the listener then receives nothing.
-    const subscription = Location.watchPositionAsync(WATCH_OPTIONS[accuracy], (location) =>
-      listener(toDevicePosition(location)),
-    ).catch(() => null);
-    return () => void subscription.then((activeSubscription) => activeSubscription?.remove());
+    // Android's settings dialog backgrounds the app, and the watch that starts on return would open it again.
+    const options = { ...WATCH_OPTIONS[accuracy], mayShowUserSettingsDialog: false };
+    let subscription: Location.LocationSubscription | undefined;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+    let isStopped = false;
+
+    async function startWatch(): Promise<void> {
+      try {
+        subscription = await Location.watchPositionAsync(options, (location) => listener(toDevicePosition(location)));
+        if (isStopped) subscription.remove();
+      } catch {
+        // The watch is rejected while the phone's location is switched off.
+        if (!isStopped) retryTimer = setTimeout(startWatch, WATCH_RETRY_DELAY_MS);
+      }
+    }
+
+    void startWatch();
+    return () => {
+      isStopped = true;
+      clearTimeout(retryTimer);
+      subscription?.remove();
+    };
   },
 };
