@@ -1,5 +1,6 @@
 /** The report rules that the app checks before it asks the server, which applies them again. */
-import { differenceInSeconds, isAfter } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { isAfter } from 'date-fns/isAfter';
 
 import type { IncidentStatus, IncidentSummary } from '@/lib/api/generated';
 import { measureDistanceM, type Coordinate } from '@/lib/geo';

@@ -1,5 +1,5 @@
 import { MutationObserver, onlineManager, type QueryClient } from '@tanstack/react-query';
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import uuid from 'react-native-uuid';
 
 import { classifyError } from '@/lib/api/errors';
