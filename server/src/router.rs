@@ -7,7 +7,9 @@ use axum::extract::{DefaultBodyLimit, Request};
 use axum::middleware::{self, Next};
 use axum::response::{IntoResponse, Response};
 use tower_http::CompressionLevel;
-use tower_http::compression::CompressionLayer;
+use tower_http::catch_panic::CatchPanicLayer;
+use tower_http::compression::predicate::{NotForContentType, SizeAbove};
+use tower_http::compression::{CompressionLayer, Predicate};
 use utoipa::OpenApi;
 use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
 use utoipa::openapi::{Content, Ref, ResponseBuilder};
@@ -21,6 +23,8 @@ use crate::{
     alerts, auth, feeds, geocode, incidents, live, profile, radar, rate_limit, readiness, route, telemetry, weather,
 };
 
+/// A smaller body fits one packet either way.
+const MIN_COMPRESSED_BODY_BYTES: u64 = 1024;
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 
 #[derive(OpenApi)]
@@ -46,14 +50,19 @@ fn build_api_routes() -> OpenApiRouter<SharedState> {
 }
 
 pub fn build_router(state: &SharedState) -> Router {
+    let is_compressible = SizeAbove::new(MIN_COMPRESSED_BODY_BYTES).and(NotForContentType::IMAGES);
     let router = Router::from(build_api_routes())
         .fallback(async || ApiError::new(ErrorCode::NotFound, "no route matches the request path"))
         .method_not_allowed_fallback(async || {
             ApiError::new(ErrorCode::MethodNotAllowed, "the route does not accept the request method")
         })
-        .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
-        .layer(middleware::from_fn(enforce_timeout))
-        .layer(CompressionLayer::new().quality(CompressionLevel::Fastest));
+        // One call, because each `layer` call adds a boxed service that every request clones.
+        .layer((
+            middleware::from_fn(enforce_timeout),
+            CompressionLayer::new().quality(CompressionLevel::Fastest).compress_when(is_compressible),
+            CatchPanicLayer::custom(|_| ApiError::new(ErrorCode::InternalError, "handler panicked").into_response()),
+            DefaultBodyLimit::max(MAX_BODY_BYTES),
+        ));
     rate_limit::add_ip_rate_limit(router, state)
         .layer(middleware::from_fn(telemetry::record_request))
         .with_state(state.clone())

@@ -2,6 +2,7 @@
 
 mod alerts;
 mod auth;
+mod compression;
 mod errors;
 mod feeds;
 mod geocode;
