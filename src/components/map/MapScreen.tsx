@@ -71,7 +71,7 @@ export function MapScreen(): ReactElement {
         <EmptyState
           icon="map-marker-off-outline"
           title="Couldn't load the map"
-          message="Check your connection and try again. Weather and the forecast are still available."
+          message="Check your connection and try again. The other tabs still work."
           action={{ label: 'Retry', onPress: mapLoad.retry }}
           style={styles.failure}
         />

@@ -9,9 +9,10 @@ import { showToast } from '@/lib/toast';
 
 export const OPEN_SETTINGS_ACTION = { label: 'Open Settings', onPress: (): void => void Linking.openSettings() };
 
-function explainMissingPosition(): void {
+/** Says nothing when the user has only just refused the system prompt. */
+function explainMissingPosition(wasBlocked: boolean): void {
   const { permission } = usePositionStore.getState();
-  if (permission === 'blocked') {
+  if (permission === 'blocked' && wasBlocked) {
     showToast({ message: 'Location is off', tone: 'caution', action: OPEN_SETTINGS_ACTION });
   } else if (permission === 'granted') {
     showToast({
@@ -28,10 +29,11 @@ export function useLocateMe(): { isLocating: boolean; locateMe: () => Promise<vo
   const [isLocating, setIsLocating] = useState(false);
 
   async function locateMe(): Promise<void> {
+    const wasBlocked = usePositionStore.getState().permission === 'blocked';
     setIsLocating(true);
     const position = await locateDevice().finally(() => setIsLocating(false));
     if (position) centerMap(position, CITY_ZOOM);
-    else explainMissingPosition();
+    else explainMissingPosition(wasBlocked);
   }
 
   return { isLocating, locateMe };
