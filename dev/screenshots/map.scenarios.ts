@@ -1,6 +1,8 @@
 import { expect, test } from '../harness/browserTest';
 
 const ACCIDENT_MARKER = { name: 'Accident, community report' };
+/** Five sample incidents share one point there. */
+const NEAR_STADIUM = { lat: 41.865, lng: -87.625 };
 
 test('incidents, clusters and failures', async ({ app, page, server }) => {
   await page.clock.install();
@@ -19,6 +21,8 @@ test('incidents, clusters and failures', async ({ app, page, server }) => {
   await app.captureScreenshot('map-refresh-failed');
 
   server.proxy.restoreRoute('GET /incidents');
+  await app.setPosition(NEAR_STADIUM);
+  await page.getByRole('button', { name: 'Locate me' }).click();
   const clusterList = page.getByText('5 incidents at this spot');
   await expect(async () => {
     await page.getByRole('button', { name: /^[5-9] incidents$/ }).dispatchEvent('click');

@@ -3,8 +3,8 @@ export const MAP_LAYERS = ['traffic', 'incidents', 'radar', 'roadConditions'] as
 export type MapLayer = (typeof MAP_LAYERS)[number];
 
 export const MAP_LAYER_STYLES = {
-  traffic: { label: 'Traffic', icon: 'traffic-light', description: 'How fast roads are moving', isUsOnly: false },
-  incidents: { label: 'Incidents', icon: 'alert', description: 'From spotters and agencies', isUsOnly: false },
+  traffic: { label: 'Traffic', icon: 'traffic-light', description: 'Live road speeds', isUsOnly: false },
+  incidents: { label: 'Incidents', icon: 'alert', description: 'Spotters and agencies', isUsOnly: false },
   radar: { label: 'Radar', icon: 'radar', description: 'Rain and snow, last hour', isUsOnly: true },
   roadConditions: {
     label: 'Road Conditions',

@@ -7,6 +7,7 @@ import { createDriveTrack } from '../../dev/fakes/driveTrack';
 import { createIncident, getPoint } from '../map/fixtures';
 import { stubIncidents, waitForCameraMove } from '../map/steps';
 import { CHICAGO, findMarker, renderApp, server, setUpServer } from '../support';
+import { setAppState, setUpLifecycle } from '../support/lifecycle';
 import { createPosition, findToast, moveNorth, pressButton, readStoredQueue } from '../support/spotting';
 
 const PROMPT_TITLE = 'Is it still there?';
@@ -15,6 +16,7 @@ type App = Awaited<ReturnType<typeof renderApp>>;
 type RenderOptions = Parameters<typeof renderApp>[0];
 
 setUpServer({ omittedSamples: ['incidents', 'radar', 'alerts'] });
+setUpLifecycle();
 
 beforeEach(() => server.callDevRoute('PUT', '/dev/weather', {}));
 
@@ -90,6 +92,15 @@ describe('warnings', () => {
     const app = await startDriveToAccident();
 
     await pressButton('Mute');
+    await passAccident(app);
+
+    expect(app.speech.utterances).toEqual([]);
+  });
+
+  test('nothing is spoken in the background', async () => {
+    const app = await startDriveToAccident();
+
+    await setAppState('background');
     await passAccident(app);
 
     expect(app.speech.utterances).toEqual([]);

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { addSeconds } from 'date-fns';
+import { addMinutes } from 'date-fns';
 import { Marker } from 'react-native-maps';
 
 import { CITY_ZOOM } from '@/lib/map/camera';
@@ -16,6 +16,7 @@ import {
   server,
   setUpServer,
 } from '../support';
+import { advanceDeviceClock, setUpLifecycle, suspendApp } from '../support/lifecycle';
 import { pressButton } from '../support/spotting';
 import { createIncident, createIncidentGrid, getPoint } from './fixtures';
 import { stubIncidents, toggleLayer, waitUntilStored } from './steps';
@@ -23,6 +24,7 @@ import { stubIncidents, toggleLayer, waitUntilStored } from './steps';
 const EMPTY_MESSAGE = 'No incidents reported here.';
 
 setUpServer({ omittedSamples: ['incidents', 'radar'] });
+setUpLifecycle();
 
 // The map would otherwise open on the world, and might load that viewport before the first position arrives.
 beforeEach(() => moveCamera({ center: CHICAGO, zoom: CITY_ZOOM }));
@@ -138,9 +140,9 @@ describe('offline', () => {
     await waitUntilStored('Stored note');
     await app.setOnline(false);
 
-    await app.restart();
+    await app.restart({ whileStopped: () => advanceDeviceClock(120) });
 
-    expect(await screen.findByText(/^You're offline · last updated (just now|\d+ min ago)$/)).toBeOnTheScreen();
+    expect(await screen.findByText("You're offline · last updated 2 h ago")).toBeOnTheScreen();
     expect(await findMarker(/^Accident/)).toBeDefined();
   });
 
@@ -166,14 +168,12 @@ describe('offline', () => {
   });
 
   test('an incident leaves the map when it expires', async () => {
-    const expiresAt = addSeconds(Date.now(), 10).toISOString();
-    stubIncidents([createIncident(), createIncident({ type: 'debris', expiresAt, ...getPoint(5000) })]);
-    const app = await renderApp();
-    await findMarker(/^Accident/);
-
+    const app = await renderWithAccident({ expiresAt: addMinutes(Date.now(), 30).toISOString() });
     await app.setOnline(false);
 
-    await waitFor(() => expect(countMarkers(/^Debris/)).toBe(0), { timeout: 60_000, interval: 500 });
+    await suspendApp(31);
+
+    await waitFor(() => expect(countMarkers()).toBe(0));
   });
 });
 

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import MapView from 'react-native-maps';
 
 import type { IncidentList, IncidentSummary } from '@/lib/api/generated';

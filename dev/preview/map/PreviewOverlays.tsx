@@ -32,12 +32,14 @@ function toPositions(coordinates: Coordinate[]): Position[] {
 function createShapeFeatures({ polygons = [], polylines = [] }: MapOverlays): Feature[] {
   const polygonFeatures = polygons.map(({ coordinates, holes = [], fillColor, strokeColor, strokeWidth }): Feature => ({
     type: 'Feature',
-    properties: { fillColor, color: strokeColor, width: strokeWidth, isDotted: false },
+    properties: { fillColor, color: strokeColor, width: strokeWidth, level: 'under' },
     geometry: { type: 'Polygon', coordinates: [coordinates, ...holes].map((ring) => toPositions([...ring, ring[0]])) },
   }));
-  const polylineFeatures = polylines.map(({ coordinates, color, width, isDotted = false }): Feature => ({
+  const dottedIndex = polylines.findIndex(({ isDotted }) => isDotted);
+  const getSolidLevel = (index: number): string => (index < dottedIndex ? 'under' : 'over');
+  const polylineFeatures = polylines.map(({ coordinates, color, width, isDotted }, index): Feature => ({
     type: 'Feature',
-    properties: { color, width, isDotted },
+    properties: { color, width, level: isDotted ? 'dotted' : getSolidLevel(index) },
     geometry: { type: 'LineString', coordinates: toPositions(coordinates) },
   }));
   return [...polygonFeatures, ...polylineFeatures];

@@ -37,17 +37,18 @@ function createFillLayer(kind: FeatureKind, color: string): LayerSpecification {
   return { id: `${kind}-fill`, type: 'fill', source: 'base', filter: matchKind(kind), paint: { 'fill-color': color } };
 }
 
-function createShapeLineLayer(isDotted: boolean): LayerSpecification {
+/** Dots need a layer of their own, so solid lines are split into those under and those over it. */
+function createShapeLineLayer(level: 'under' | 'dotted' | 'over'): LayerSpecification {
   return {
-    id: isDotted ? 'dotted-lines' : 'solid-lines',
+    id: `${level}-lines`,
     type: 'line',
     source: SHAPE_SOURCE_ID,
-    filter: ['==', ['get', 'isDotted'], isDotted],
+    filter: ['==', ['get', 'level'], level],
     layout: ROUND_LINE,
     paint: {
       'line-color': ['get', 'color'],
       'line-width': ['get', 'width'],
-      ...(isDotted && { 'line-dasharray': [0, 2] }),
+      ...(level === 'dotted' && { 'line-dasharray': [0, 2] }),
     },
   };
 }
@@ -116,8 +117,9 @@ export function createPreviewStyle(baseMapUrl: string): StyleSpecification {
         filter: ['has', 'fillColor'],
         paint: { 'fill-color': ['get', 'fillColor'] },
       },
-      createShapeLineLayer(true),
-      createShapeLineLayer(false),
+      createShapeLineLayer('under'),
+      createShapeLineLayer('dotted'),
+      createShapeLineLayer('over'),
     ],
   };
 }

@@ -75,7 +75,7 @@ function WarningList({ warnings }: { warnings: WeatherWarning[] }): ReactElement
   );
 }
 
-/** The next incident and its distance, above the weather warnings that apply where the vehicle is. */
+/** The next incident and its distance, above the weather warnings where the vehicle is: only the first while an incident is shown. */
 export function AheadCard(drive: Drive): ReactElement {
   const { nextIncident, warnings, incidents } = drive;
   return (
@@ -83,7 +83,7 @@ export function AheadCard(drive: Drive): ReactElement {
       {nextIncident ? <NextIncident {...nextIncident} /> : <DriveStatus {...drive} />}
       {nextIncident && <OfflineBanner updatedAtMs={incidents.receivedAtMs} />}
       {warnings.length > 0 && <Divider />}
-      {warnings.length > 0 && <WarningList warnings={warnings} />}
+      {warnings.length > 0 && <WarningList warnings={nextIncident ? warnings.slice(0, 1) : warnings} />}
     </DriveCard>
   );
 }

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MapCanvas } from '@/components/map/MapCanvas';
@@ -23,8 +23,8 @@ import { useMapCenter } from '@/lib/stores/viewport';
 /** One move lasts until the next position arrives, so that the map glides. */
 const CAMERA = { zoom: 15.2, pitchDeg: 55, durationMs: 1000 };
 const MARKER_RADIUS_M = 1.5 * LOOK_AHEAD_DISTANCE_M;
-/** Puts the vehicle as low on the screen as it can be without the vote prompt covering it. */
-const TOP_PADDING_RATIO = 0.33;
+/** The usual height of the card of what is ahead. It is fixed, so that the vehicle stays put as the card changes. */
+const CARD_HEIGHT = 236;
 
 interface DriveMapProps {
   motion: Motion | null;
@@ -34,9 +34,8 @@ interface DriveMapProps {
 
 export function DriveMap({ motion, incidents, nextIncident }: DriveMapProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
   const padding = {
-    top: windowHeight * TOP_PADDING_RATIO,
+    top: insets.top + CARD_HEIGHT,
     bottom: insets.bottom + spacing.md + sizes.driveTouchTarget,
   };
 

@@ -43,7 +43,6 @@ export function VotePromptCard({ incident, reason, onClose }: VotePrompt & { onC
           <Button
             size="large"
             variant="secondary"
-            icon="thumb-down-outline"
             label="Dismiss"
             onPress={() => castVote('dismiss')}
             style={styles.button}
@@ -53,7 +52,7 @@ export function VotePromptCard({ incident, reason, onClose }: VotePrompt & { onC
         )}
         <Button
           size="large"
-          icon="thumb-up"
+
           label="Confirm"
           onPress={() => castVote('confirm')}
           style={styles.button}

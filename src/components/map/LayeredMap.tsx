@@ -12,6 +12,7 @@ import type { MapPadding } from '@/lib/services/map';
 import { useDestinationStore } from '@/lib/stores/destination';
 import { useLayer } from '@/lib/stores/layers';
 import { closeMapPanel } from '@/lib/stores/mapPanel';
+import { usePositionStore } from '@/lib/stores/position';
 import { useRadarFrameIndex } from '@/lib/stores/radarPlayback';
 import { setViewport, useViewportStore, WORLD_CAMERA } from '@/lib/stores/viewport';
 
@@ -40,7 +41,8 @@ export function LayeredMap({ incidents, radarFrames, roadCells, padding, onLoad 
     isVisible: index === radarFrameIndex,
   }));
   const polygons = useMemo(() => roadCells.map(createCellPolygon), [roadCells]);
-  const otherMarkers = [...createCellMarkers(roadCells, zoom), ...destinationShapes.markers];
+  const position = usePositionStore((state) => (roadCells.length > 0 ? state.position : null));
+  const otherMarkers = [...createCellMarkers(roadCells, zoom, position), ...destinationShapes.markers];
   const { markers, onMarkerPress } = useIncidentMarkers(
     isRouteViewOpen ? destinationShapes.incidents : incidents,
     zoom,

@@ -20,12 +20,13 @@ import { LayerPanel } from './layers/LayerPanel';
 import { MapSheets } from './MapSheets';
 import { useMapLoad } from './useMapLoad';
 
-/** Above a sheet that is taller than this fraction of the window there is no room for the bottom controls. */
-const MAX_COLLAPSED_SHEET_RATIO = 0.3;
+/** The height that must be free between the status bar and a sheet for each group of controls to show. */
+const MIN_HEIGHT_FOR_TOP_CONTROLS = TOP_CONTROLS_HEIGHT + 110;
+const MIN_HEIGHT_FOR_BOTTOM_CONTROLS = 400;
 
 export function MapScreen(): ReactElement {
   const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
+  const [screenHeight, setScreenHeight] = useState(useWindowDimensions().height);
   const [sheetHeight, setSheetHeight] = useState(0);
   const [layerPanelHeight, setLayerPanelHeight] = useState(0);
   const mapLoad = useMapLoad();
@@ -38,8 +39,10 @@ export function MapScreen(): ReactElement {
 
   const panelKind = useMapPanelStore((state) => state.panel?.kind);
   const isRouteViewOpen = useDestinationStore((state) => state.isRouteViewOpen);
-  const showsTopControls = !isRouteViewOpen && (panelKind === undefined || panelKind === 'layers');
-  const showsBottomControls = panelKind === undefined && sheetHeight <= windowHeight * MAX_COLLAPSED_SHEET_RATIO;
+  const freeHeight = screenHeight - insets.top - sheetHeight;
+  const isDetailOpen = isRouteViewOpen || panelKind === 'incident' || panelKind === 'list';
+  const showsTopControls = !isDetailOpen && freeHeight >= MIN_HEIGHT_FOR_TOP_CONTROLS;
+  const showsBottomControls = panelKind === undefined && freeHeight >= MIN_HEIGHT_FOR_BOTTOM_CONTROLS;
   // The padding also keeps the map provider's logo clear of the controls.
   const padding = {
     top: insets.top + (showsTopControls ? TOP_CONTROLS_HEIGHT : 0),
@@ -47,7 +50,8 @@ export function MapScreen(): ReactElement {
   };
 
   return (
-    <View style={styles.screen}>
+    // A hidden screen is laid out at height 0.
+    <View style={styles.screen} onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height || screenHeight)}>
       {/* The map stays mounted under the Retry screen, so that a late load recovers by itself. */}
       <View aria-hidden={mapLoad.hasFailed} style={styles.screen}>
         <LayeredMap
