@@ -1,12 +1,16 @@
+import { addDays } from 'date-fns';
+
 import { SAMPLE_DRIVE_TRACK } from '../fakes/driveTrack';
 import { test } from '../harness/browserTest';
 
-const BEFORE_HEAVY_TRAFFIC = SAMPLE_DRIVE_TRACK[36];
-const AFTER_HEAVY_TRAFFIC = SAMPLE_DRIVE_TRACK[60];
-const AFTER_CONSTRUCTION = SAMPLE_DRIVE_TRACK[180];
+/** The vehicle stands still for each screenshot, so its positions are dated ahead in order to stay current. */
+const TRACK = SAMPLE_DRIVE_TRACK.map((position) => ({ ...position, timestampMs: addDays(Date.now(), 1).getTime() }));
+const BEFORE_HEAVY_TRAFFIC = TRACK[36];
+const AFTER_HEAVY_TRAFFIC = TRACK[60];
+const AFTER_CONSTRUCTION = TRACK[180];
 
 test('a drive', async ({ app, page, server }) => {
-  await app.open({ path: '/drive', position: SAMPLE_DRIVE_TRACK[22], user: await server.createUser() });
+  await app.open({ path: '/drive', position: TRACK[22], user: await server.createUser() });
   await page.getByText('Heavy traffic').waitFor();
   await app.setPosition(BEFORE_HEAVY_TRAFFIC);
   await app.captureScreenshot('drive-hazard-ahead');

@@ -1,9 +1,10 @@
 /** Coordinates, bounding boxes and haversine distances, all valid across longitude 180. */
 
-export interface Coordinate {
-  lat: number;
-  lng: number;
-}
+import * as z from 'zod';
+
+export const coordinateSchema = z.object({ lat: z.number(), lng: z.number() });
+
+export type Coordinate = z.infer<typeof coordinateSchema>;
 
 /** A box in degrees. `west > east` crosses longitude 180. */
 export interface BoundingBox {

@@ -1,6 +1,12 @@
 import { toMapCamera } from '@/components/map/native/conversions';
 import { containsBoundingBox } from '@/lib/geo';
-import { getVisibleBoundingBox, NO_PADDING, resolveCameraTarget, STREET_ZOOM } from '@/lib/map/camera';
+import {
+  getVisibleBoundingBox,
+  interpolateCamera,
+  NO_PADDING,
+  resolveCameraTarget,
+  STREET_ZOOM,
+} from '@/lib/map/camera';
 
 const TILE = { width: 256, height: 256 };
 const PHONE = { width: 390, height: 844 };
@@ -36,4 +42,10 @@ test('reads the negative longitudeDelta of a native region across longitude 180'
   const camera = toMapCamera({ latitude: 0, longitude: 170, latitudeDelta: 80, longitudeDelta: -270 }, TILE);
 
   expect(camera).toEqual({ center: { lat: expect.closeTo(0), lng: 170 }, zoom: 2 });
+});
+
+test('turns the short way through north between two cameras', () => {
+  const camera = { center: { lat: 0, lng: 0 }, zoom: 15 };
+
+  expect(interpolateCamera({ ...camera, headingDeg: 350 }, { ...camera, headingDeg: 30 }, 0.5).headingDeg).toBe(10);
 });

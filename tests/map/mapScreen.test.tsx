@@ -1,15 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { usePositionStore } from '@/lib/stores/position';
 import { WORLD_CAMERA } from '@/lib/stores/viewport';
 
 import { CHICAGO, LONDON, panMap, renderApp, setUpServer, simulateNativeMap } from '../support';
+import { setUpLifecycle, suspendApp } from '../support/lifecycle';
 import { findToast, pressButton } from '../support/spotting';
 import { toggleLayer, waitForCameraMove, waitUntilStored } from './steps';
 
 const FAILURE_TITLE = "Couldn't load the map";
 
 setUpServer({ omittedSamples: ['incidents', 'radar'] });
+setUpLifecycle();
 
 test('the Traffic chip turns the traffic tiles off', async () => {
   await renderApp();
@@ -62,6 +65,26 @@ describe('location', () => {
     await pressButton('Locate me');
 
     await waitForCameraMove(LONDON);
+  });
+
+  test('Locate me asks for a new position when the tracked one is coarse', async () => {
+    const app = await renderApp({ position: { ...CHICAGO, accuracyM: 800 } });
+    await waitForCameraMove(CHICAGO);
+    const getPosition = jest.spyOn(app.location, 'getPosition');
+
+    await pressButton('Locate me');
+
+    expect(getPosition).toHaveBeenCalled();
+  });
+
+  test('the position is discarded after a long time in the background without a new one', async () => {
+    const app = await renderApp();
+    await waitForCameraMove(CHICAGO);
+    await app.setPosition(null);
+
+    await suspendApp(120);
+
+    expect(usePositionStore.getState().position).toBeNull();
   });
 
   test('Locate me says when there is no signal', async () => {

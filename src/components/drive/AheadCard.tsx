@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_CONTROL_FONT_SCALE } from '@/components/map/controls/floatingStyle';
 import { Divider, Icon, IncidentIcon, OfflineBanner, Text } from '@/components/ui';
-import { applyOpacity, colors, radii, spacing, toneColors } from '@/constants/theme';
+import { applyOpacity, colors, maxFontScales, radii, spacing, toneColors } from '@/constants/theme';
 import { getHazardLabel } from '@/lib/drive/driveState';
 import { describeDriveStatus } from '@/lib/drive/driveStatus';
 import type { IncidentAhead } from '@/lib/drive/incidentsAhead';
@@ -26,7 +25,7 @@ function NextIncident({ incident, distanceM }: IncidentAhead): ReactElement {
           <Text variant="display" style={styles.distance}>
             {formatDistance(distanceM, units)}
           </Text>
-          <Text variant="title" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          <Text variant="title" maxFontSizeMultiplier={maxFontScales.compact}>
             {getHazardLabel(incident)}
           </Text>
         </View>
@@ -36,7 +35,7 @@ function NextIncident({ incident, distanceM }: IncidentAhead): ReactElement {
           variant="paragraph"
           color={colors.textSecondary}
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.compact}
         >
           {incident.note}
         </Text>
@@ -64,7 +63,7 @@ function WarningList({ warnings }: { warnings: WeatherWarning[] }): ReactElement
           <Text
             weight="semiBold"
             color={color}
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScales.compact}
             style={styles.warningLabel}
           >
             {label}

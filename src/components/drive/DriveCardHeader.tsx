@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_CONTROL_FONT_SCALE } from '@/components/map/controls/floatingStyle';
 import { Text } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { colors, maxFontScales, spacing } from '@/constants/theme';
 
 interface DriveCardHeaderProps {
   leading: ReactNode;
@@ -16,10 +15,10 @@ export function DriveCardHeader({ leading, title, detail }: DriveCardHeaderProps
     <View style={styles.header}>
       {leading}
       <View style={styles.text}>
-        <Text variant="title" role="heading" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+        <Text variant="title" role="heading" maxFontSizeMultiplier={maxFontScales.compact}>
           {title}
         </Text>
-        <Text variant="paragraph" color={colors.textSecondary} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+        <Text variant="paragraph" color={colors.textSecondary} maxFontSizeMultiplier={maxFontScales.compact}>
           {detail}
         </Text>
       </View>

@@ -8,7 +8,7 @@ import type { VoteKind } from '@/lib/api/generated';
 import { getHazardLabel } from '@/lib/drive/driveState';
 import { VOTE_PROMPT_DURATION_MS, type VotePrompt } from '@/lib/drive/useVotePrompt';
 import { playSuccessHaptic } from '@/lib/haptics';
-import { useVote } from '@/lib/queries/incidents';
+import { useIncident, useVote } from '@/lib/queries/incidents';
 import { showToast } from '@/lib/toast';
 
 import { DriveCard } from './DriveCard';
@@ -16,9 +16,11 @@ import { DriveCardHeader } from './DriveCardHeader';
 
 /** The toast covers the card of what is ahead, so it stays only briefly. */
 const THANKS_DURATION_MS = 1500;
+const TITLES = { passed: 'Is it still there?', duplicate: 'Already reported' } as const;
 
 export function VotePromptCard({ incident, reason, onClose }: VotePrompt & { onClose: () => void }): ReactElement {
   const vote = useVote();
+  const isOwn = useIncident(incident.id).data?.isOwn ?? false;
 
   async function castVote(kind: VoteKind): Promise<void> {
     onClose();
@@ -35,7 +37,7 @@ export function VotePromptCard({ incident, reason, onClose }: VotePrompt & { onC
     <DriveCard countdownMs={VOTE_PROMPT_DURATION_MS}>
       <DriveCardHeader
         leading={<IncidentIcon type={incident.type} size={56} />}
-        title={reason === 'passed' ? 'Is it still there?' : 'Already reported'}
+        title={isOwn ? 'You already reported this' : TITLES[reason]}
         detail={getHazardLabel(incident)}
       />
       <View style={styles.buttons}>
@@ -50,13 +52,7 @@ export function VotePromptCard({ incident, reason, onClose }: VotePrompt & { onC
         ) : (
           <Button size="large" variant="secondary" label="Close" onPress={onClose} style={styles.button} />
         )}
-        <Button
-          size="large"
-
-          label="Confirm"
-          onPress={() => castVote('confirm')}
-          style={styles.button}
-        />
+        {!isOwn && <Button size="large" label="Confirm" onPress={() => castVote('confirm')} style={styles.button} />}
       </View>
     </DriveCard>
   );

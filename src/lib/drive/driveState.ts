@@ -11,7 +11,7 @@ import type { WeatherWarning } from './weatherWarnings';
 const WARNING_COOLDOWN_MS = 5 * 60_000;
 
 /** What a drive remembers in order not to repeat itself. It holds no positions and is never stored. */
-export interface DriveState {
+interface DriveState {
   announcedIds: string[];
   passedIds: string[];
   /** When each weather warning last applied, by its key. */

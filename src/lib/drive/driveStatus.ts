@@ -15,7 +15,7 @@ interface DriveStatus {
 
 /** Explains why no incident is shown ahead. Only a current, complete answer counts as nothing reported. */
 export function describeDriveStatus(
-  { motion, hasSignal, incidents, warnings }: Drive,
+  { motion, hasSignal, incidents, warnings, isWeatherKnown }: Drive,
   units: UnitSystem,
   now: Date,
 ): DriveStatus {
@@ -43,6 +43,14 @@ export function describeDriveStatus(
       tone: 'caution',
       title: 'Watching the road',
       detail: 'Some reports may be missing',
+    };
+  }
+  if (!isWeatherKnown) {
+    return {
+      icon: 'weather-cloudy-alert',
+      tone: 'caution',
+      title: 'Nothing reported',
+      detail: 'Weather warnings may be missing',
     };
   }
   const detail = `In the next ${formatDistance(LOOK_AHEAD_DISTANCE_M, units)}`;

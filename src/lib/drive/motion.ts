@@ -6,6 +6,8 @@ const MAX_ACCURACY_RADIUS_M = 100;
 const MIN_MOVING_SPEED_MPS = 2;
 /** A stationary device's positions scatter within this distance. */
 const JITTER_RADIUS_M = 30;
+/** A stationary device can stop reporting, whereas a moving one is soon far from its last position. */
+const MAX_AGE_MS = { moving: 10_000, stationary: 60_000 };
 
 /** The vehicle's position and direction with the GPS noise removed. */
 export interface Motion extends Coordinate {
@@ -34,4 +36,8 @@ export function updateMotion(previous: Motion | null, position: DevicePosition):
   // The vehicle is creeping, or the device reports no course: both are derived from the displacement.
   const elapsedS = Math.max(1, (timestampMs - previous.movedAtMs) / 1000);
   return { ...moved, headingDeg: measureBearingDeg(previous, position), speedMps: distanceM / elapsedS };
+}
+
+export function isMotionCurrent({ speedMps, timestampMs }: Motion, nowMs: number): boolean {
+  return nowMs - timestampMs <= (speedMps > 0 ? MAX_AGE_MS.moving : MAX_AGE_MS.stationary);
 }

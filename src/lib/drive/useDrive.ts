@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { IncidentSummary } from '@/lib/api/generated';
 import { useIsForeground } from '@/lib/hooks/useIsForeground';
-import { isPositionFresh } from '@/lib/hooks/useLocateDevice';
 import { useNow } from '@/lib/hooks/useNow';
 import type { ViewportIncidents } from '@/lib/queries/viewportIncidents';
 import { useServices, type DevicePosition } from '@/lib/services';
@@ -11,9 +10,11 @@ import { useUnits } from '@/lib/stores/settings';
 
 import { advanceDrive, INITIAL_DRIVE_STATE } from './driveState';
 import { findIncidentsAhead, type IncidentAhead } from './incidentsAhead';
-import { updateMotion, type Motion } from './motion';
+import { isMotionCurrent, updateMotion, type Motion } from './motion';
 import { useDriveData } from './useDriveData';
 import { findWeatherWarnings, type WeatherWarning } from './weatherWarnings';
+
+const SIGNAL_CHECK_INTERVAL_MS = 2000;
 
 export interface Drive {
   motion: Motion | null;
@@ -22,19 +23,21 @@ export interface Drive {
   incidents: ViewportIncidents;
   nextIncident: IncidentAhead | undefined;
   warnings: WeatherWarning[];
+  /** False when missing or outdated weather data could be hiding a warning. */
+  isWeatherKnown: boolean;
 }
 
 /** Follows the vehicle while the app is in the foreground, and speaks what is ahead. */
 export function useDrive(onPassIncident: (incident: IncidentSummary) => void): Drive {
   const { location, speech } = useServices();
   const units = useUnits();
-  const now = useNow();
+  const now = useNow(SIGNAL_CHECK_INTERVAL_MS);
   const isForeground = useIsForeground();
   const isSpeaking = useDriveSettingsStore((settings) => settings.isSpeechEnabled) && isForeground;
   const [progress, setProgress] = useState({ motion: null as Motion | null, state: INITIAL_DRIVE_STATE });
   // Two positions can arrive between renders, and the second has to see what the first announced.
   const progressRef = useRef(progress);
-  const { incidents, weather } = useDriveData(progress.motion);
+  const { incidents, weather, isWeatherKnown } = useDriveData(progress.motion);
 
   const handlePosition = useEffectEvent((position: DevicePosition) => {
     const motion = updateMotion(progressRef.current.motion, position);
@@ -56,12 +59,13 @@ export function useDrive(onPassIncident: (incident: IncidentSummary) => void): D
   }, [speech, isSpeaking]);
 
   const { motion, state } = progress;
-  const hasSignal = motion !== null && isPositionFresh(motion, now.getTime());
+  const hasSignal = motion !== null && isMotionCurrent(motion, now.getTime());
   return {
     motion,
     hasSignal,
     incidents,
     nextIncident: hasSignal ? findIncidentsAhead(motion, incidents.incidents, state.announcedIds).at(0) : undefined,
     warnings: motion ? findWeatherWarnings(motion, weather) : [],
+    isWeatherKnown,
   };
 }

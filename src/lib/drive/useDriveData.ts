@@ -12,6 +12,12 @@ import type { NearbyWeather } from './weatherWarnings';
 /** Splits the widest viewport into about 30 cells. */
 const ROAD_CELL_ZOOM = 11;
 
+interface DriveData {
+  incidents: ViewportIncidents;
+  weather: NearbyWeather;
+  isWeatherKnown: boolean;
+}
+
 function useDriveIncidents(viewports: BoundingBox[]): ViewportIncidents {
   const [cappedParameters, setCappedParameters] = useState<string[]>([]);
   const bbox = selectDriveViewport(viewports, cappedParameters);
@@ -23,7 +29,7 @@ function useDriveIncidents(viewports: BoundingBox[]): ViewportIncidents {
 }
 
 /** Loads the incidents and weather around `position`, which the server sees only rounded. */
-export function useDriveData(position: Coordinate | null): { incidents: ViewportIncidents; weather: NearbyWeather } {
+export function useDriveData(position: Coordinate | null): DriveData {
   const { lat, lng } = position ? roundCoordinate(position, DRIVE_GRID_STEP_DEG) : { lat: null, lng: null };
   const viewports = useMemo(() => (lat === null ? [] : getDriveViewports({ lat, lng })), [lat, lng]);
   const cellViewport = useMemo(() => {
@@ -31,12 +37,19 @@ export function useDriveData(position: Coordinate | null): { incidents: Viewport
     return bbox && intersectsUs(bbox) ? { bbox, zoom: ROAD_CELL_ZOOM } : null;
   }, [viewports]);
 
+  const alerts = useAlerts(position, 'origin');
+  const roadConditions = useRoadConditions(cellViewport);
+  const weather = useWeather(position, 'origin');
+  const forecast = weather.data?.drivingForecast;
+  // Each source reloads whenever the rounded position changes, so loading does not count as a failure.
+  const hasFailure = [alerts, roadConditions, weather].some(
+    ({ status }) => status === 'failed' || status === 'unavailable',
+  );
+  const lacksRating = weather.status === 'current' ? forecast?.rating === null : forecast === undefined;
+
   return {
     incidents: useDriveIncidents(viewports),
-    weather: {
-      alerts: useAlerts(position, 'origin').data?.alerts ?? [],
-      cells: useRoadConditions(cellViewport).cells,
-      forecast: useWeather(position, 'origin').data?.drivingForecast,
-    },
+    weather: { alerts: alerts.data?.alerts ?? [], cells: roadConditions.cells, forecast },
+    isWeatherKnown: !hasFailure && !lacksRating,
   };
 }

@@ -29,12 +29,12 @@ export function useQuickReport(onDuplicate: (existingId: string, type: ReportTyp
     setDraft(newDraft);
   }
 
-  const sendDraft = useEffectEvent(async () => {
+  const sendDraft = useEffectEvent(async ({ isScreenClosed = false } = {}) => {
     const heldDraft = draftRef.current;
     if (!heldDraft) return;
     holdDraft(null);
     const result = await submitReport(heldDraft);
-    if (result.isPosted || !result.report.lastFailure?.existingId) return announceSendResult(result);
+    if (result.isPosted || isScreenClosed || !result.report.lastFailure?.existingId) return announceSendResult(result);
     removeReport(result.report.localId);
     onDuplicate(result.report.lastFailure.existingId, heldDraft.type);
   });
@@ -49,7 +49,7 @@ export function useQuickReport(onDuplicate: (existingId: string, type: ReportTyp
     };
   }, [draft]);
 
-  useEffect(() => () => void sendDraft(), []);
+  useEffect(() => () => void sendDraft({ isScreenClosed: true }), []);
 
   return {
     draft,

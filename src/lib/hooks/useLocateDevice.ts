@@ -4,6 +4,8 @@ import { useServices, type DevicePosition, type LocationService } from '@/lib/se
 import { usePositionStore } from '@/lib/stores/position';
 
 const MAX_POSITION_AGE_MS = 60_000;
+/** The tracked position saves power and can be too coarse for a report. */
+const MAX_REUSED_ACCURACY_M = 100;
 
 export function isPositionFresh(position: Pick<DevicePosition, 'timestampMs'>, nowMs: number): boolean {
   return nowMs - position.timestampMs <= MAX_POSITION_AGE_MS;
@@ -17,7 +19,8 @@ async function locateDevice(location: LocationService): Promise<DevicePosition |
   }
 
   const latestPosition = usePositionStore.getState().position;
-  if (latestPosition && isPositionFresh(latestPosition, Date.now())) return latestPosition;
+  const isPrecise = (latestPosition?.accuracyM ?? 0) <= MAX_REUSED_ACCURACY_M;
+  if (latestPosition && isPrecise && isPositionFresh(latestPosition, Date.now())) return latestPosition;
 
   const position = await location.getPosition();
   if (!position || !isPositionFresh(position, Date.now())) return null;

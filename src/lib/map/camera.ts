@@ -73,6 +73,19 @@ export function getVisibleBoundingBox({ center, zoom }: MapCamera, size: MapSize
   });
 }
 
+/** Returns `to` with the centre and heading that are `progress` (0 to 1) of the shortest way there from `from`. */
+export function interpolateCamera(from: MapCamera, to: MapCamera, progress: number): MapCamera {
+  const interpolateAngle = (fromDeg = 0, toDeg = 0): number => fromDeg + wrapDegrees(toDeg - fromDeg) * progress;
+  return {
+    ...to,
+    center: {
+      lat: interpolateAngle(from.center.lat, to.center.lat),
+      lng: wrapDegrees(interpolateAngle(from.center.lng, to.center.lng)),
+    },
+    headingDeg: (interpolateAngle(from.headingDeg, to.headingDeg) + 360) % 360,
+  };
+}
+
 export function resolveCameraTarget(target: CameraTarget, size: MapSize, padding: MapPadding): MapCamera {
   if (!('bbox' in target)) return { ...target };
   const { bbox } = target;

@@ -7,7 +7,7 @@ import { intersectsUs } from '@/lib/map/coverage';
 import { useSettingsStore } from './settings';
 import { useViewportStore } from './viewport';
 
-export interface LayerState {
+interface LayerState {
   /** False for a US-only layer while the viewport is abroad. */
   isAvailable: boolean;
   isOn: boolean;

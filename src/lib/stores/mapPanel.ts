@@ -6,7 +6,7 @@ import { CITY_ZOOM } from '@/lib/map/camera';
 import { centerMap } from './viewport';
 
 /** The sheet that is open over the map. While one is open it replaces the destination sheet. */
-export type MapPanel =
+type MapPanel =
   | { kind: 'layers' }
   | { kind: 'list'; scope: 'cluster' | 'viewport'; incidents: IncidentSummary[] }
   | { kind: 'incident'; incident: IncidentSummary };

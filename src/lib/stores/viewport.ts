@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { measureWidthDeg, wrapDegrees, type BoundingBox, type Coordinate } from '@/lib/geo';
+import { coordinateSchema, measureWidthDeg, wrapDegrees, type BoundingBox, type Coordinate } from '@/lib/geo';
 import type { CameraTarget } from '@/lib/map/camera';
 import type { MapCamera } from '@/lib/services/map';
 
@@ -26,7 +26,7 @@ export const WORLD_CAMERA: MapCamera = { center: { lat: 30, lng: -45 }, zoom: 2 
 const MIN_CHANGE_RATIO = 0.005;
 
 const viewportSchema = z.object({
-  center: z.object({ lat: z.number(), lng: z.number() }),
+  center: coordinateSchema,
   zoom: z.number(),
   bbox: z.object({ west: z.number(), south: z.number(), east: z.number(), north: z.number() }),
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui';
 import { radii, shadows, sizes, spacing } from '@/constants/theme';
 import { openReport } from '@/lib/navigation';
+import { useViewportStore } from '@/lib/stores/viewport';
 
 import { FLOATING_STYLE } from './floatingStyle';
 import { MapButton } from './MapButton';
@@ -13,6 +14,8 @@ import { WeatherPill } from './WeatherPill';
 
 /** The lowest row of buttons with its margin. */
 export const ACTION_ROW_HEIGHT = sizes.button + spacing.md;
+/** Further out, the weather at the map centre says nothing about what is on screen. */
+const MIN_WEATHER_ZOOM = 5;
 
 interface BottomControlsProps {
   /** The height of the sheet that the controls rest on. */
@@ -23,6 +26,7 @@ interface BottomControlsProps {
 
 export function BottomControls({ bottom, children }: BottomControlsProps): ReactElement {
   const { isLocating, locateMe } = useLocateMe();
+  const showsWeather = useViewportStore((state) => (state.viewport?.zoom ?? 0) >= MIN_WEATHER_ZOOM);
 
   return (
     <View style={[styles.container, { bottom: bottom + spacing.md }]}>
@@ -39,7 +43,7 @@ export function BottomControls({ bottom, children }: BottomControlsProps): React
       </View>
       <View style={styles.actionRow}>
         <Button label="Report" icon="map-marker-plus" onPress={openReport} style={styles.reportButton} />
-        <WeatherPill />
+        {showsWeather && <WeatherPill />}
       </View>
       {children}
     </View>

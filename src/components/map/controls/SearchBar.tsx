@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, Pressable, Text } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { colors, maxFontScales, spacing } from '@/constants/theme';
 import { formatDestination, useDestinationStore } from '@/lib/stores/destination';
 import { openMapPanel } from '@/lib/stores/mapPanel';
 
-import { FLOATING_STYLE, MAX_CONTROL_FONT_SCALE } from './floatingStyle';
+import { FLOATING_STYLE } from './floatingStyle';
 
 export function SearchBar(): ReactElement {
   const destination = useDestinationStore((state) => state.destination);
@@ -20,7 +20,7 @@ export function SearchBar(): ReactElement {
           variant="paragraph"
           color={destination ? colors.textPrimary : colors.textSecondary}
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.compact}
           style={styles.text}
         >
           {destination ? formatDestination(destination) : 'Where to? Town or city'}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, LoadingPlaceholder, Pressable, RatingBadge, StatusBadge, Text } from '@/components/ui';
 import { WeatherIcon } from '@/components/weather/WeatherIcon';
 import { RATING_STYLES } from '@/constants/ratings';
-import { colors, spacing } from '@/constants/theme';
+import { colors, maxFontScales, spacing } from '@/constants/theme';
 import { formatAge } from '@/lib/formatting';
 import { useNow } from '@/lib/hooks/useNow';
 import { useAlerts, useWeather } from '@/lib/queries/weather';
@@ -14,9 +14,9 @@ import { useMapCenter } from '@/lib/stores/viewport';
 import { formatTemperature } from '@/lib/units';
 import { findOverridingAlert } from '@/lib/weather/alerts';
 
-import { FLOATING_STYLE, MAX_CONTROL_FONT_SCALE } from './floatingStyle';
+import { FLOATING_STYLE } from './floatingStyle';
 
-function openWeatherStation(): void {
+function openWeatherTab(): void {
   router.navigate('/weather');
 }
 
@@ -34,7 +34,7 @@ export function WeatherPill(): ReactElement {
     return (
       <Pressable
         aria-label={alert?.event ?? (isLoading ? 'Loading weather' : 'No weather')}
-        onPress={openWeatherStation}
+        onPress={openWeatherTab}
         style={styles.pill}
       >
         <Icon name={isLoading ? 'thermometer' : 'cloud-off-outline'} size={22} color={colors.textSecondary} />
@@ -42,7 +42,7 @@ export function WeatherPill(): ReactElement {
           (isLoading ? (
             <LoadingPlaceholder width={92} height={20} />
           ) : (
-            <Text variant="secondary" weight="medium" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+            <Text variant="secondary" weight="medium" maxFontSizeMultiplier={maxFontScales.compact}>
               No weather
             </Text>
           ))}
@@ -57,11 +57,11 @@ export function WeatherPill(): ReactElement {
   return (
     <Pressable
       aria-label={`Weather: ${summary.filter(Boolean).join(', ')}`}
-      onPress={openWeatherStation}
+      onPress={openWeatherTab}
       style={styles.pill}
     >
       <WeatherIcon condition={snapshot.condition} dayPeriod={snapshot.dayPeriod} size={22} />
-      <Text variant="header" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+      <Text variant="header" maxFontSizeMultiplier={maxFontScales.compact}>
         {temperature}
       </Text>
       {alertBadge ?? (rating && <RatingBadge rating={rating} />)}

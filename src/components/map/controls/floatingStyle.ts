@@ -10,6 +10,3 @@ export const FLOATING_STYLE: ViewStyle = {
   backgroundColor: colors.surface,
   boxShadow: shadows.floating,
 };
-
-/** Larger text would make the controls cover the map. */
-export const MAX_CONTROL_FONT_SCALE = 1.3;

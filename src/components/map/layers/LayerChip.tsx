@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Pressable, Text } from '@/components/ui';
 import { MAP_LAYER_STYLES, type MapLayer } from '@/constants/mapLayers';
-import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { colors, maxFontScales, radii, sizes, spacing } from '@/constants/theme';
 import { joinDetails } from '@/lib/formatting';
 import { playToggleHaptic } from '@/lib/haptics';
 import { setLayer, useLayer } from '@/lib/stores/layers';
 
-import { FLOATING_STYLE, MAX_CONTROL_FONT_SCALE } from '../controls/floatingStyle';
+import { FLOATING_STYLE } from '../controls/floatingStyle';
 
 interface LayerChipProps {
   layer: MapLayer;
@@ -36,12 +36,12 @@ export function LayerChip({ layer, count }: LayerChipProps): ReactElement {
     >
       <View style={[styles.chip, isOn && styles.activeChip]}>
         <Icon name={icon} size={17} color={color} />
-        <Text variant="secondary" weight="semiBold" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+        <Text variant="secondary" weight="semiBold" color={color} maxFontSizeMultiplier={maxFontScales.compact}>
           {text}
         </Text>
         {count > 0 && (
           <View style={styles.count}>
-            <Text variant="caption" weight="bold" color={colors.accent} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+            <Text variant="caption" weight="bold" color={colors.accent} maxFontSizeMultiplier={maxFontScales.compact}>
               {count.toLocaleString('en-US')}
             </Text>
           </View>

@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon, Pressable, Text } from '@/components/ui';
-import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { colors, maxFontScales, radii, sizes, spacing } from '@/constants/theme';
 import type { RadarFrame } from '@/lib/api/generated';
 import { formatClockTime } from '@/lib/formatting';
 import { useIsForeground } from '@/lib/hooks/useIsForeground';
 import { selectRadarFrame, useRadarFrameIndex } from '@/lib/stores/radarPlayback';
 
-import { MAX_CONTROL_FONT_SCALE } from '../controls/floatingStyle';
 import { RadarLegend } from './RadarLegend';
 import { RadarScrubber } from './RadarScrubber';
 
@@ -61,14 +60,14 @@ export function RadarPlayer({ frames, caption, isStale }: RadarPlayerProps): Rea
           }}
         >
           <View style={styles.labels}>
-            <Text weight="semiBold" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.time}>
+            <Text weight="semiBold" maxFontSizeMultiplier={maxFontScales.compact} style={styles.time}>
               {frameTime}
             </Text>
             <Text
               variant="caption"
               color={isStale ? colors.caution : colors.textSecondary}
               align="right"
-              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScales.compact}
               style={styles.caption}
             >
               {caption}

@@ -32,7 +32,8 @@ export function RadarScrubber({
   return (
     <View
       accessible
-      role="slider"
+      // VoiceOver does not offer its adjust gestures for `role="slider"`.
+      accessibilityRole="adjustable"
       aria-label="Radar time"
       aria-valuemin={1}
       aria-valuemax={frameCount}

@@ -7,6 +7,7 @@ import type { RoadCell } from '@/lib/api/generated';
 import { formatAge, joinDetails } from '@/lib/formatting';
 import { useNow } from '@/lib/hooks/useNow';
 import type { RoadConditions } from '@/lib/queries/roadConditions';
+import { NO_FORECAST_TEXT } from '@/lib/weather/descriptions';
 
 import { LayerStatusRow } from './LayerStatusRow';
 
@@ -15,7 +16,7 @@ function summarizeCells(cells: RoadCell[]): { title: string; iconColor: string }
     return { title: 'Hazards in the next 3 hours', iconColor: colors.ice };
   }
   const forecastCount = cells.filter(({ hasForecast }) => hasForecast).length;
-  if (forecastCount === 0) return { title: 'No current forecast', iconColor: colors.textSecondary };
+  if (forecastCount === 0) return { title: NO_FORECAST_TEXT, iconColor: colors.textSecondary };
   if (forecastCount < cells.length) return { title: 'Some roads have no forecast', iconColor: colors.textSecondary };
   return { title: 'Nothing expected for 3 hours', iconColor: colors.good };
 }

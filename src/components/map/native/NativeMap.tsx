@@ -1,19 +1,15 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { type Provider } from 'react-native-maps';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { GOOGLE_MAP_STYLE, MAP_COLORS } from '@/constants/mapStyle';
 import { useIsForeground } from '@/lib/hooks/useIsForeground';
-import { DEFAULT_MOVE_DURATION_MS } from '@/lib/map/camera';
-import type { MapCamera, MapProps } from '@/lib/services/map';
+import type { MapProps } from '@/lib/services/map';
 
 import { toCoordinate, toMapCamera, toNativeCamera } from './conversions';
 import { NativeOverlays } from './NativeOverlays';
-
-/** Android cancels a camera move when the padding changes, so a move waits until the padding has been applied. */
-const CAMERA_DELAY_MS = 50;
+import { useNativeCamera } from './useNativeCamera';
 
 /**
  * Returns a key that changes whenever the screen regains focus on Android. A covered screen is detached there, and a
@@ -41,9 +37,7 @@ export function NativeMap({
   ...overlayProps
 }: MapProps & { provider: Provider }): ReactElement {
   const mapRef = useRef<MapView>(null);
-  const appliedCameraRef = useRef<MapCamera>(null);
   const [settledCamera, setSettledCamera] = useState(camera);
-  const isReducedMotion = useReducedMotion();
   const isFocused = useIsFocused();
   const isVisible = useIsForeground() && isFocused;
   const mountKey = useMountKey(isFocused);
@@ -51,26 +45,16 @@ export function NativeMap({
   const isReady = readyMountKey === mountKey;
   const isAppleMap = Platform.OS === 'ios' && provider !== 'google';
 
-  useEffect(() => {
-    if (!isReady || !isVisible || appliedCameraRef.current === camera) return;
-    const timer = setTimeout(() => {
-      const isInstant = isReducedMotion || appliedCameraRef.current === null || camera.durationMs === 0;
-      const nativeCamera = toNativeCamera(camera, size);
-      appliedCameraRef.current = camera;
-      if (isInstant) mapRef.current?.setCamera(nativeCamera);
-      else mapRef.current?.animateCamera(nativeCamera, { duration: camera.durationMs ?? DEFAULT_MOVE_DURATION_MS });
-    }, CAMERA_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [camera, size, isReady, isVisible, isReducedMotion]);
+  useNativeCamera(mapRef, camera, size, isReady && isVisible);
 
   return (
     <MapView
       key={mountKey}
       ref={mapRef}
       testID="native-map"
-      style={StyleSheet.absoluteFill}
+      style={styles.map}
       provider={provider}
-      initialCamera={toNativeCamera(settledCamera, size)}
+      initialCamera={toNativeCamera(isLocked ? camera : settledCamera, size)}
       // Android throws when it receives a padding before the map is ready.
       mapPadding={isReady ? { ...padding, left: 0, right: 0 } : undefined}
       paddingAdjustmentBehavior="never"
@@ -99,8 +83,8 @@ export function NativeMap({
       // Apple's map does not report `isGesture`.
       onPanDrag={isAppleMap ? onGestureStart : undefined}
       onRegionChangeComplete={(region) => {
-        // A map that has not been laid out reports an empty region.
-        if (region.longitudeDelta === 0) return;
+        // A locked map only ever rests on `camera`, and one that has not been laid out reports an empty region.
+        if (isLocked || region.longitudeDelta === 0) return;
         const regionCamera = toMapCamera(region, size);
         setSettledCamera(regionCamera);
         onCameraSettle?.(regionCamera);
@@ -115,3 +99,8 @@ export function NativeMap({
     </MapView>
   );
 }
+
+const styles = StyleSheet.create({
+  // iOS shows this colour, not `loadingBackgroundColor`, until the tiles have loaded.
+  map: { position: 'absolute', inset: 0, backgroundColor: MAP_COLORS.land },
+});
