@@ -1,4 +1,4 @@
-import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import { focusManager, QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
@@ -26,6 +26,7 @@ export function setUpLifecycle() {
     AppState.addEventListener = (_type, listener) => ({ remove: appStates.subscribe(listener) });
   });
   afterEach(() => {
+    focusManager.setFocused(undefined);
     clockOffsetMs = 0;
     globalThis.Date = SystemDate;
   });

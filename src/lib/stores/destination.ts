@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { roundCoordinate, type Coordinate } from '@/lib/geo';
+import { coordinateSchema, roundCoordinate, type Coordinate } from '@/lib/geo';
 
 import { createPersistedStore } from './createPersistedStore';
 import { closeMapPanel } from './mapPanel';
@@ -33,8 +33,6 @@ const EMPTY_STATE: DestinationState = {
 
 /** About 1 km, so that the stored origin does not identify an address. */
 const FALLBACK_ORIGIN_STEP_DEG = 0.01;
-
-const coordinateSchema = z.object({ lat: z.number(), lng: z.number() });
 
 export const useDestinationStore = createPersistedStore<DestinationState>(
   {
