@@ -11,16 +11,20 @@ use sqlx::{ConnectOptions, Connection, PgConnection};
 
 /// How long a request waits for a connection before it is answered with 503.
 pub const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
+/// The limit for a connection that no request waits for. Password authentication can take seconds on a busy host.
+pub const CONNECT_TIMEOUT: Duration = Duration::from_secs(30);
 /// By default the pool pings before every use, which adds a round trip to each query of a busy server.
 const MAX_IDLE_TIME_WITHOUT_PING: Duration = Duration::from_secs(1);
+/// Otherwise a host that vanishes during a transaction keeps its locks until TCP keepalive fails, after two hours.
+const SET_IDLE_TRANSACTION_TIMEOUT: &str = "SET idle_in_transaction_session_timeout = '1min'";
 const MIGRATION_LOCK_KEY: i64 = i64::from_be_bytes(*b"ambermil");
 
 /// Opens one connection outside the pool. Unlike the pool, it reports why PostgreSQL is unreachable.
 pub async fn open_connection(options: &PgConnectOptions) -> anyhow::Result<PgConnection> {
-    let cause = match tokio::time::timeout(ACQUIRE_TIMEOUT, options.connect()).await {
+    let cause = match tokio::time::timeout(CONNECT_TIMEOUT, options.connect()).await {
         Ok(Ok(connection)) => return Ok(connection),
         Ok(Err(error)) => error.to_string(),
-        Err(_) => format!("no answer within {ACQUIRE_TIMEOUT:?}"),
+        Err(_) => format!("no answer within {CONNECT_TIMEOUT:?}"),
     };
     let (host, port) = (options.get_host(), options.get_port());
     anyhow::bail!("cannot connect to PostgreSQL at {host}:{port} (DATABASE_URL): {cause}")
@@ -29,9 +33,16 @@ pub async fn open_connection(options: &PgConnectOptions) -> anyhow::Result<PgCon
 pub async fn open_pool(options: PgConnectOptions, pool_size: u32) -> anyhow::Result<DatabaseConnection> {
     let options = options.disable_statement_logging();
     open_connection(&options).await?.close().await?;
-    let pool = PgPoolOptions::new()
+    Ok(SqlxPostgresConnector::from_sqlx_postgres_pool(build_pool_options(pool_size).connect_lazy_with(options)))
+}
+
+pub fn build_pool_options(pool_size: u32) -> PgPoolOptions {
+    PgPoolOptions::new()
         .max_connections(pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
+        .after_connect(|connection, _| {
+            Box::pin(async move { sqlx::query(SET_IDLE_TRANSACTION_TIMEOUT).execute(connection).await.map(drop) })
+        })
         .test_before_acquire(false)
         .before_acquire(|connection, metadata| {
             Box::pin(async move {
@@ -41,8 +52,6 @@ pub async fn open_pool(options: PgConnectOptions, pool_size: u32) -> anyhow::Res
                 Ok(true)
             })
         })
-        .connect_lazy_with(options);
-    Ok(SqlxPostgresConnector::from_sqlx_postgres_pool(pool))
 }
 
 /// Applies pending migrations, the job queue's included. An advisory lock serialises instances that start together.

@@ -9,7 +9,7 @@ use sea_orm::{ConnectionTrait, DbBackend, DbErr, Statement};
 use sqlx::postgres::{PgListener, PgNotification, PgPoolOptions};
 use tokio::time::{sleep, timeout};
 
-use crate::database::ACQUIRE_TIMEOUT;
+use crate::database::{ACQUIRE_TIMEOUT, CONNECT_TIMEOUT};
 use crate::state::SharedState;
 
 const MAX_BATCH_SIZE: usize = 1000;
@@ -72,7 +72,7 @@ async fn listen_and_reload<S: Subscriber>(state: &SharedState, subscriber: &S) -
     let options = state.database.get_postgres_connection_pool().connect_options();
     let pool = PgPoolOptions::new()
         .max_connections(1)
-        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .acquire_timeout(CONNECT_TIMEOUT)
         .connect_lazy_with(options.as_ref().clone());
     let mut listener = PgListener::connect_with(&pool).await?;
     listener.eager_reconnect(false);

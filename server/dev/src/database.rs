@@ -1,14 +1,18 @@
 //! Creates the development database and the tests' temporary databases on the server that `DATABASE_URL` names.
 
+use std::time::Duration;
+
 use ambermile_server::config::Environment;
 use ambermile_server::database::open_connection;
 use anyhow::Context;
-use sqlx::AssertSqlSafe;
 use sqlx::postgres::PgConnectOptions;
+use sqlx::{AssertSqlSafe, PgConnection};
+use tokio::time::timeout;
 use uuid::Uuid;
 
 const DEFAULT_DATABASE_URL: &str = "postgres://localhost/ambermile_dev";
 const MAINTENANCE_DATABASE: &str = "postgres";
+const DROP_WAIT_TIMEOUT: Duration = Duration::from_secs(3);
 
 pub fn read_database_options() -> anyhow::Result<PgConnectOptions> {
     Environment::PROCESS.read_or_default("DATABASE_URL", DEFAULT_DATABASE_URL)
@@ -18,7 +22,7 @@ pub async fn create_database_if_absent(options: &PgConnectOptions) -> anyhow::Re
     if open_connection(options).await.is_ok() {
         return Ok(());
     }
-    execute_maintenance_statement(options, format!("CREATE DATABASE {}", quote_database_name(options)?)).await
+    create_database(options).await
 }
 
 /// Marks a database without tables as a development database, and returns whether it has that mark.
@@ -45,7 +49,7 @@ impl TemporaryDatabase {
     pub async fn create() -> anyhow::Result<Self> {
         let name = format!("ambermile_test_{}", Uuid::new_v4().simple());
         let options = read_database_options()?.database(&name);
-        execute_maintenance_statement(&options, format!("CREATE DATABASE {name}")).await?;
+        create_database(&options).await?;
         Ok(Self { options })
     }
 }
@@ -63,10 +67,18 @@ impl Drop for TemporaryDatabase {
     }
 }
 
+async fn create_database(options: &PgConnectOptions) -> anyhow::Result<()> {
+    let statement = format!("CREATE DATABASE {}", quote_database_name(options)?);
+    execute_statement(open_maintenance_connection(options).await?, statement).await
+}
+
+/// Stops waiting after `DROP_WAIT_TIMEOUT`; PostgreSQL still completes the statement. It waits for every connection
+/// that is authenticating, and one of those can belong to the runtime that this call blocks.
 #[tokio::main(flavor = "current_thread")]
 async fn drop_database(options: &PgConnectOptions) -> anyhow::Result<()> {
-    execute_maintenance_statement(options, format!("DROP DATABASE {} WITH (FORCE)", quote_database_name(options)?))
-        .await
+    let statement = format!("DROP DATABASE {} WITH (FORCE)", quote_database_name(options)?);
+    let connection = open_maintenance_connection(options).await?;
+    timeout(DROP_WAIT_TIMEOUT, execute_statement(connection, statement)).await.unwrap_or(Ok(()))
 }
 
 fn quote_database_name(options: &PgConnectOptions) -> anyhow::Result<String> {
@@ -74,8 +86,11 @@ fn quote_database_name(options: &PgConnectOptions) -> anyhow::Result<String> {
     Ok(format!("\"{}\"", name.replace('"', "\"\"")))
 }
 
-async fn execute_maintenance_statement(options: &PgConnectOptions, statement: String) -> anyhow::Result<()> {
-    let mut connection = open_connection(&options.clone().database(MAINTENANCE_DATABASE)).await?;
+async fn open_maintenance_connection(options: &PgConnectOptions) -> anyhow::Result<PgConnection> {
+    open_connection(&options.clone().database(MAINTENANCE_DATABASE)).await
+}
+
+async fn execute_statement(mut connection: PgConnection, statement: String) -> anyhow::Result<()> {
     let result = sqlx::raw_sql(AssertSqlSafe(statement.as_str())).execute(&mut connection).await;
     result.map_err(|error| anyhow::anyhow!("{statement} failed: {error}"))?;
     Ok(())

@@ -43,3 +43,22 @@ async fn reads_continue_without_the_database() {
     assert_eq!(app.list_incident_ids().await, [report.id]);
     assert_eq!(app.get_incident(report.id).await.id, report.id);
 }
+
+#[tokio::test]
+async fn signed_in_detail_is_unavailable_without_the_database() {
+    let (app, reporter, report) = start_with_report("accident").await;
+
+    app.state.database.close_by_ref().await.unwrap();
+
+    assert_eq!(reporter.get(&format!("/incidents/{}", report.id)).await.error_code(), "service_unavailable");
+}
+
+#[tokio::test]
+async fn abandoned_transaction_has_a_timeout() {
+    let app = TestApp::start().await;
+    let query = sqlx::query_scalar("SHOW idle_in_transaction_session_timeout");
+
+    let timeout: String = query.fetch_one(app.state.database.get_postgres_connection_pool()).await.unwrap();
+
+    assert_eq!(timeout, "1min");
+}

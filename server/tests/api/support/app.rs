@@ -10,10 +10,11 @@ use ambermile_server::{database, feeds, router, serve};
 use object_store::ObjectStore;
 use object_store::memory::InMemory;
 use reqwest::{Client, Method, RequestBuilder};
+use sea_orm::{DatabaseConnection, SqlxPostgresConnector};
 use serde_json::Value;
 use tokio::net::TcpListener;
 
-use super::{TestResponse, create_client, send_request};
+use super::{TestResponse, WAIT_TIMEOUT, create_client, send_request};
 
 const POOL_SIZE: u32 = 5;
 const DEFAULT_START_TIME: &str = "2027-01-08T12:00:00Z";
@@ -55,7 +56,7 @@ impl TestAppBuilder {
             Some(database) => database,
             None => Arc::new(TemporaryDatabase::create().await.unwrap()),
         };
-        let database = database::open_pool(temporary_database.options.clone(), POOL_SIZE).await.unwrap();
+        let database = open_test_pool(&temporary_database).await;
         database::run_migrations(&database).await.unwrap();
 
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
@@ -75,6 +76,12 @@ impl TestAppBuilder {
         let client = create_client();
         TestApp { state, clock: self.clock, mailer: self.mailer, base_url, client, database: temporary_database }
     }
+}
+
+/// Opens the production pool with a longer acquire timeout, so that a slow machine fails no concurrent request.
+async fn open_test_pool(database: &TemporaryDatabase) -> DatabaseConnection {
+    let pool_options = database::build_pool_options(POOL_SIZE).acquire_timeout(WAIT_TIMEOUT);
+    SqlxPostgresConnector::from_sqlx_postgres_pool(pool_options.connect_with(database.options.clone()).await.unwrap())
 }
 
 impl TestApp {
