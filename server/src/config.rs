@@ -12,6 +12,8 @@ use lettre::message::Mailbox;
 use sqlx::postgres::PgConnectOptions;
 use url::Url;
 
+use crate::loopback::has_loopback_host;
+
 const MIN_SESSION_SECRET_BYTES: usize = 32;
 
 /// Looks up environment variables; tests and the development server supply their own lookup.
@@ -79,6 +81,7 @@ pub struct AppConfig {
     pub oidc: Option<OidcConfig>,
     pub trusted_proxies: Vec<IpNet>,
     pub ip_rate_limit_per_second: NonZeroU32,
+    pub ip_sign_in_limit_per_hour: NonZeroU32,
     pub max_live_connections: usize,
 }
 
@@ -96,6 +99,7 @@ impl AppConfig {
             oidc: OidcConfig::from_environment(environment)?,
             trusted_proxies: environment.read_list("TRUSTED_PROXIES", "127.0.0.0/8,::1/128")?,
             ip_rate_limit_per_second: environment.read_or_default("IP_RATE_LIMIT_PER_SECOND", "500")?,
+            ip_sign_in_limit_per_hour: environment.read_or_default("IP_SIGN_IN_LIMIT_PER_HOUR", "60")?,
             max_live_connections: environment.read_or_default("MAX_LIVE_CONNECTIONS", "20000")?,
         })
     }
@@ -118,7 +122,11 @@ impl OidcConfig {
         let Some(issuer_url) = environment.read_optional::<String>("OIDC_ISSUER_URL")? else {
             return Ok(None);
         };
-        parse_variable::<Url>("OIDC_ISSUER_URL", &issuer_url)?;
+        let parsed_url: Url = parse_variable("OIDC_ISSUER_URL", &issuer_url)?;
+        ensure!(
+            parsed_url.scheme() == "https" || has_loopback_host(&parsed_url),
+            "OIDC_ISSUER_URL must use https: unless its host is loopback"
+        );
         Ok(Some(Self {
             issuer_url,
             client_id: environment.read_required("OIDC_CLIENT_ID")?,

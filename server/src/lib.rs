@@ -15,6 +15,7 @@ pub mod geometry;
 pub mod incidents;
 pub mod jobs;
 pub mod live;
+pub mod loopback;
 pub mod notifications;
 pub mod profile;
 pub mod radar;

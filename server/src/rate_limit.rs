@@ -13,6 +13,7 @@ use tower_governor::governor::GovernorConfigBuilder;
 use tower_governor::key_extractor::KeyExtractor;
 use tower_governor::{GovernorError, GovernorLayer};
 
+use crate::config::AppConfig;
 use crate::error::{ApiError, ErrorCode};
 use crate::state::SharedState;
 
@@ -26,7 +27,7 @@ static FORWARDED_FOR: HeaderName = HeaderName::from_static("x-forwarded-for");
 pub fn add_ip_rate_limit(router: Router<SharedState>, state: &SharedState) -> Router<SharedState> {
     let limit_per_second = state.config.ip_rate_limit_per_second.get();
     let config = GovernorConfigBuilder::default()
-        .key_extractor(ClientIpExtractor { trusted_proxies: state.config.trusted_proxies.as_slice().into() })
+        .key_extractor(ClientIpExtractor::new(&state.config))
         .period((Duration::from_secs(1) / limit_per_second).max(Duration::from_nanos(1)))
         .burst_size(limit_per_second.saturating_mul(BURST_DURATION_S))
         .finish()
@@ -55,7 +56,7 @@ fn build_error_response(error: GovernorError, limit_per_second: u32) -> Response
 }
 
 #[derive(Clone)]
-struct ClientIpExtractor {
+pub struct ClientIpExtractor {
     trusted_proxies: Arc<[IpNet]>,
 }
 
@@ -64,14 +65,22 @@ impl KeyExtractor for ClientIpExtractor {
 
     fn extract<T>(&self, request: &Request<T>) -> Result<IpAddr, GovernorError> {
         let peer = request.extensions().get::<ConnectInfo<SocketAddr>>().ok_or(GovernorError::UnableToExtractKey)?;
-        Ok(match self.find_client_ip(peer.ip(), request.headers()) {
-            IpAddr::V6(address) => IpAddr::V6(address & IPV6_SUBSCRIBER_MASK),
-            address => address,
-        })
+        Ok(self.derive_key(peer.ip(), request.headers()))
     }
 }
 
 impl ClientIpExtractor {
+    pub fn new(config: &AppConfig) -> Self {
+        Self { trusted_proxies: config.trusted_proxies.as_slice().into() }
+    }
+
+    pub fn derive_key(&self, peer_ip: IpAddr, headers: &HeaderMap) -> IpAddr {
+        match self.find_client_ip(peer_ip, headers) {
+            IpAddr::V6(address) => IpAddr::V6(address & IPV6_SUBSCRIBER_MASK),
+            address => address,
+        }
+    }
+
     /// Returns the rightmost address that is not a trusted proxy. The client can forge every entry to its left.
     fn find_client_ip(&self, peer_ip: IpAddr, headers: &HeaderMap) -> IpAddr {
         let header_values = headers.get_all(&FORWARDED_FOR).iter();

@@ -7,6 +7,8 @@ pub fn create_app_config(public_url: &str) -> anyhow::Result<AppConfig> {
     AppConfig::from_environment(&Environment(&|name| match name {
         "SESSION_SECRET" => Some(SESSION_SECRET.to_owned()),
         "PUBLIC_URL" => Some(public_url.to_owned()),
+        // Tests sign in hundreds of users from loopback.
+        "IP_SIGN_IN_LIMIT_PER_HOUR" => Some("1000000".to_owned()),
         _ => None,
     }))
 }

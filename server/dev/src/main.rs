@@ -14,6 +14,7 @@ use ambermile_dev::oidc::create_fake_issuer;
 use ambermile_dev::routes::{DevState, build_dev_router};
 use ambermile_dev::samples::{SampleKind, Samples};
 use ambermile_server::config::Environment;
+use ambermile_server::loopback::has_loopback_host;
 use ambermile_server::state::{AppState, Dependencies};
 use ambermile_server::{database, feeds, jobs, router, serve, telemetry};
 use axum::http::HeaderValue;
@@ -137,5 +138,5 @@ fn create_cors_layer() -> CorsLayer {
 
 fn is_loopback_origin(origin: &HeaderValue) -> bool {
     let url = origin.to_str().ok().and_then(|origin| Url::parse(origin).ok());
-    url.is_some_and(|url| matches!(url.host_str(), Some("localhost" | "127.0.0.1")))
+    url.is_some_and(|url| has_loopback_host(&url))
 }

@@ -1,5 +1,7 @@
-use axum::extract::State;
-use axum::http::StatusCode;
+use std::net::SocketAddr;
+
+use axum::extract::{ConnectInfo, State};
+use axum::http::{HeaderMap, StatusCode};
 use axum::response::Redirect;
 use uuid::Uuid;
 
@@ -18,9 +20,13 @@ use crate::state::{AppState, SharedState};
 #[utoipa::path(post, path = "/auth/start", request_body = StartSignInRequest, responses((status = 204)))]
 pub async fn start_sign_in(
     State(state): State<SharedState>,
+    ConnectInfo(peer): ConnectInfo<SocketAddr>,
+    headers: HeaderMap,
     Json(request): Json<StartSignInRequest>,
 ) -> ApiResult<StatusCode> {
-    login_code::send_code(&state, &parse_email(&request.email)?).await?;
+    let email = parse_email(&request.email)?;
+    state.auth.sign_in_limiter.check_request(peer.ip(), &headers, state.clock.now())?;
+    login_code::send_code(&state, &email).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -83,6 +89,6 @@ pub async fn delete_session(State(state): State<SharedState>, user: Authenticate
 
 async fn start_session(state: &AppState, profile_id: Uuid) -> ApiResult<Json<Session>> {
     let profile = load_profile(&state.database, profile_id).await?;
-    let token = session::create_session(state, &state.database, profile_id).await?;
+    let token = session::create_session(state, profile_id).await?;
     Ok(Json(Session { token, profile }))
 }

@@ -1,6 +1,5 @@
 //! Delivers sign-in codes over SMTP.
 
-use std::net::IpAddr;
 use std::time::Duration;
 
 use anyhow::{Context, anyhow, ensure};
@@ -12,6 +11,7 @@ use url::Url;
 use uuid::Uuid;
 
 use super::login_code::CODE_LIFETIME;
+use crate::loopback::has_loopback_host;
 
 /// Covers the whole exchange; the transport's own timeout covers only the connect.
 const SEND_TIMEOUT: Duration = Duration::from_secs(10);
@@ -74,9 +74,4 @@ fn redact_smtp_error(error: smtp::Error) -> anyhow::Error {
 
 fn is_tls_required(smtp_url: &Url) -> bool {
     smtp_url.scheme() == "smtps" || smtp_url.query() == Some("tls=required")
-}
-
-fn has_loopback_host(smtp_url: &Url) -> bool {
-    let host = smtp_url.host_str().unwrap_or_default();
-    host == "localhost" || host.trim_matches(['[', ']']).parse().is_ok_and(|address: IpAddr| address.is_loopback())
 }

@@ -8,6 +8,7 @@ mod mailer;
 mod oidc;
 pub mod schema;
 mod session;
+mod sign_in_limiter;
 mod signing;
 
 use utoipa_axum::router::OpenApiRouter;
@@ -18,6 +19,7 @@ use self::oidc::Issuer;
 pub use self::session::{
     AuthenticatedUser, authenticate_token, create_deleted_account_error, create_session, is_session_active,
 };
+use self::sign_in_limiter::SignInLimiter;
 use self::signing::Signer;
 use crate::config::AppConfig;
 use crate::state::SharedState;
@@ -25,12 +27,13 @@ use crate::state::SharedState;
 pub struct AuthState {
     signer: Signer,
     issuer: Option<Issuer>,
+    sign_in_limiter: SignInLimiter,
 }
 
 impl AuthState {
     pub fn new(config: &AppConfig) -> anyhow::Result<Self> {
         let issuer = config.oidc.clone().map(|oidc| Issuer::new(oidc, &config.public_url)).transpose()?;
-        Ok(Self { signer: Signer::new(&config.session_secret)?, issuer })
+        Ok(Self { signer: Signer::new(&config.session_secret)?, issuer, sign_in_limiter: SignInLimiter::new(config) })
     }
 }
 

@@ -5,8 +5,7 @@ use axum::http::header::AUTHORIZATION;
 use axum::http::request::Parts;
 use chrono::TimeDelta;
 use sea_orm::{
-    ColumnTrait, ConnectionTrait, DbErr, EntityTrait, FromQueryResult, JoinType, QueryFilter, QuerySelect,
-    RelationTrait, Set,
+    ColumnTrait, DbErr, EntityTrait, FromQueryResult, JoinType, QueryFilter, QuerySelect, RelationTrait, Set,
 };
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
@@ -72,15 +71,11 @@ fn read_bearer_token(parts: &Parts) -> Option<&str> {
 }
 
 /// Inserts a session for `profile_id` and returns its token.
-pub async fn create_session(
-    state: &AppState,
-    connection: &impl ConnectionTrait,
-    profile_id: Uuid,
-) -> Result<String, DbErr> {
+pub async fn create_session(state: &AppState, profile_id: Uuid) -> Result<String, DbErr> {
     let session_id = Uuid::new_v4();
     let expires_at = state.clock.now() + SESSION_LIFETIME;
     let row = session::ActiveModel { id: Set(session_id), profile_id: Set(profile_id), expires_at: Set(expires_at) };
-    session::Entity::insert(row).exec_without_returning(connection).await?;
+    session::Entity::insert(row).exec_without_returning(&state.database).await?;
     Ok(state.auth.signer.sign_token(SessionToken { session_id }, expires_at))
 }
 

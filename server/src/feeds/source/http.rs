@@ -8,12 +8,13 @@ use chrono::{DateTime, Utc};
 use futures::TryStreamExt;
 use reqwest::header::{self, HeaderMap, HeaderName, HeaderValue};
 use reqwest::{Client, Method, RequestBuilder, Response, StatusCode, redirect};
-use url::{Host, Url};
+use url::Url;
 
 use super::body::{SizeLimit, collect_body};
 use super::{Document, Request};
 use crate::config::Environment;
 use crate::feeds::{FeedConfig, FeedError, FeedErrorCode, FeedResult};
+use crate::loopback::has_loopback_host;
 
 const USER_AGENT: &str = concat!("Ambermile/", env!("CARGO_PKG_VERSION"));
 
@@ -32,7 +33,7 @@ impl HttpTransport {
         if config.headers.keys().any(|name| !name.eq_ignore_ascii_case(header::USER_AGENT.as_str())) {
             builder = builder.redirect(redirect::Policy::custom(follow_same_origin));
         }
-        if is_loopback(&config.url.to_url()) {
+        if has_loopback_host(&config.url.to_url()) {
             builder = builder.no_proxy();
         }
         let query = config.query.iter().map(|(name, value)| Ok((name.clone(), value.read_value(environment)?)));
@@ -110,14 +111,6 @@ fn follow_same_origin(attempt: redirect::Attempt) -> redirect::Action {
         redirect::Policy::default().redirect(attempt)
     } else {
         attempt.stop()
-    }
-}
-
-fn is_loopback(url: &Url) -> bool {
-    match url.host() {
-        Some(Host::Ipv4(address)) => address.is_loopback(),
-        Some(Host::Ipv6(address)) => address.is_loopback(),
-        host => host == Some(Host::Domain("localhost")),
     }
 }
 

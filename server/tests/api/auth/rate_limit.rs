@@ -1,7 +1,9 @@
 use std::num::NonZeroU32;
 
+use chrono::TimeDelta;
 use futures::{StreamExt, stream};
 use reqwest::Method;
+use serde_json::json;
 
 use super::count_successes;
 use crate::support::{TestApp, TestResponse, send_request};
@@ -56,4 +58,50 @@ async fn default_limit_admits_the_tiles_of_a_radar_loop() {
     let responses: Vec<_> = requests.buffer_unordered(8).collect().await;
 
     assert_eq!(count_successes(&responses), tile_count);
+}
+
+async fn start_forwarded_sign_in(app: &TestApp, client_ip: &str, email: &str) -> TestResponse {
+    let request = app.build_request(Method::POST, "/auth/start").header("x-forwarded-for", client_ip);
+    send_request(request.json(&json!({ "email": email }))).await
+}
+
+/// Starts an instance on which `CLIENT_IP` has requested its one code of the hour.
+async fn start_app_with_used_sign_in_limit() -> TestApp {
+    let app = TestApp::builder().with_config(|config| config.ip_sign_in_limit_per_hour = NonZeroU32::MIN).start().await;
+    assert_eq!(start_forwarded_sign_in(&app, CLIENT_IP, "first@example.com").await.status, 204);
+    app
+}
+
+#[tokio::test]
+async fn sign_in_limit_stops_mail_to_further_recipients() {
+    let app = start_app_with_used_sign_in_limit().await;
+
+    let response = start_forwarded_sign_in(&app, CLIENT_IP, "second@example.com").await;
+
+    assert_eq!(response.error_code(), "rate_limited");
+    assert_eq!(response.headers["retry-after"], "3600");
+    assert_eq!(app.mailer.find_latest_code("second@example.com"), None);
+}
+
+#[tokio::test]
+async fn sign_in_limit_applies_to_each_client_separately() {
+    let app = start_app_with_used_sign_in_limit().await;
+
+    assert_eq!(start_forwarded_sign_in(&app, "192.0.2.2", "second@example.com").await.status, 204);
+}
+
+#[tokio::test]
+async fn sign_in_limit_applies_to_no_other_route() {
+    let app = start_app_with_used_sign_in_limit().await;
+
+    assert_eq!(send_forwarded_request(&app, CLIENT_IP).await.status, 200);
+}
+
+#[tokio::test]
+async fn sign_in_limit_resets_after_an_hour() {
+    let app = start_app_with_used_sign_in_limit().await;
+
+    app.clock.advance_by(TimeDelta::hours(1));
+
+    assert_eq!(start_forwarded_sign_in(&app, CLIENT_IP, "second@example.com").await.status, 204);
 }

@@ -47,6 +47,15 @@ async fn names_missing_variable_of_partial_oidc_configuration() {
 }
 
 #[tokio::test]
+async fn rejects_remote_oidc_issuer_without_tls() {
+    let cluster = TestCluster::create().await;
+
+    let message = read_startup_error(cluster.build_command().env("OIDC_ISSUER_URL", "http://issuer.invalid")).await;
+
+    assert_eq!(message, "error: OIDC_ISSUER_URL must use https: unless its host is loopback\n");
+}
+
+#[tokio::test]
 async fn omits_password_from_database_url_error() {
     let cluster = TestCluster::create().await;
     let database_url = "postgres://user:sentinel-password@127.0.0.1:port/ambermile";

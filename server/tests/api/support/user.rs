@@ -31,7 +31,7 @@ impl TestApp {
         let database = &self.state.database;
         let email = format!("{}@example.com", Uuid::new_v4().simple());
         let profile = find_or_create_profile(database, &email, self.state.clock.now()).await.unwrap();
-        let token = create_session(&self.state, database, profile.id).await.unwrap();
+        let token = create_session(&self.state, profile.id).await.unwrap();
         TestUser {
             id: profile.id,
             email,
