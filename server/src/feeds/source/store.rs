@@ -5,7 +5,7 @@ use futures::TryStreamExt;
 use object_store::aws::{AmazonS3, AmazonS3Builder};
 use object_store::local::LocalFileSystem;
 use object_store::path::Path;
-use object_store::{GetOptions, GetRange, ObjectMeta, ObjectStore, ObjectStoreExt, RetryConfig};
+use object_store::{ClientOptions, GetOptions, GetRange, ObjectMeta, ObjectStore, ObjectStoreExt, RetryConfig};
 use url::Url;
 
 use super::body::{SizeLimit, collect_body};
@@ -65,6 +65,8 @@ fn open_bucket(config: &FeedConfig, environment: &Environment) -> anyhow::Result
     let s3 = config.s3.clone().unwrap_or_default();
     let mut builder = AmazonS3Builder::new()
         .with_url(config.url.to_url())
+        // The client's own timeout of 30 s would override a longer `timeout_s`.
+        .with_client_options(ClientOptions::new().with_timeout_disabled())
         .with_retry(RetryConfig { max_retries: MAX_S3_RETRIES, ..RetryConfig::default() });
     if let Some(region) = s3.region {
         builder = builder.with_region(region);

@@ -61,11 +61,11 @@ impl Schedule {
     }
 
     /// Returns the first time after `now` at which `is_in_effect` changes.
-    /// A recurrence is examined for a week, and on its first, last and excluded dates.
+    /// A recurrence is examined for the next week of its period, and on its first, last and excluded dates.
     pub fn find_next_change(&self, now: DateTime<Utc>) -> Option<DateTime<Utc>> {
         let is_in_effect_now = self.is_in_effect(now);
         let boundaries = self.periods.iter().flat_map(|period| period.list_boundaries(now));
-        boundaries.filter(|&time| time > now).sorted().find(|&time| self.is_in_effect(time) != is_in_effect_now)
+        boundaries.filter(|&time| time > now).sorted().dedup().find(|&time| self.is_in_effect(time) != is_in_effect_now)
     }
 
     pub fn find_earliest_start(&self) -> Option<DateTime<Utc>> {
@@ -83,7 +83,8 @@ impl Period {
 
     /// Returns the times at which `contains` can change.
     fn list_boundaries(&self, now: DateTime<Utc>) -> Vec<DateTime<Utc>> {
-        let recurring = self.recurrence.iter().flat_map(|recurrence| recurrence.list_boundaries(now));
+        let lookahead_start = self.starts_at.map_or(now, |starts_at| starts_at.max(now));
+        let recurring = self.recurrence.iter().flat_map(|recurrence| recurrence.list_boundaries(lookahead_start));
         let excepted = self.exceptions.iter().flat_map(|exception| exception.list_boundaries(now));
         itertools::chain!(self.starts_at, self.ends_at, recurring, excepted).collect()
     }
@@ -98,8 +99,8 @@ impl Recurrence {
             .any(|[start, end]| (start..end).contains(&time))
     }
 
-    fn list_boundaries(&self, now: DateTime<Utc>) -> impl Iterator<Item = DateTime<Utc>> {
-        let upcoming_dates = self.iterate_dates_from_previous_day(now).take(LOOKAHEAD_DAY_COUNT);
+    fn list_boundaries(&self, lookahead_start: DateTime<Utc>) -> impl Iterator<Item = DateTime<Utc>> {
+        let upcoming_dates = self.iterate_dates_from_previous_day(lookahead_start).take(LOOKAHEAD_DAY_COUNT);
         itertools::chain!(upcoming_dates, self.first_date, self.last_date, self.excluded_dates.iter().copied())
             .filter_map(|date| self.resolve_occurrence(date))
             .flatten()

@@ -77,6 +77,14 @@ fn weekly_recurrence_resumes_next_week() {
 }
 
 #[test]
+fn recurring_period_of_next_month_starts_with_its_first_occurrence() {
+    let recurrence = Some(build_chicago_recurrence("09:00", "15:00"));
+    let period = Period { recurrence, ..build_period("2027-02-10T00:00:00-06:00", "2027-02-20T00:00:00-06:00") };
+
+    assert_next_change(&Schedule { periods: vec![period] }, "2027-01-08T12:00:00Z", "2027-02-10T09:00:00-06:00");
+}
+
+#[test]
 fn excluded_date_is_skipped() {
     let excluded_dates = vec!["2027-01-09".parse().unwrap()];
     let schedule = build_schedule(Recurrence { excluded_dates, ..build_chicago_recurrence("09:00", "15:00") });

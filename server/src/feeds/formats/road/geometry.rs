@@ -1,6 +1,6 @@
 //! A record's marker position and simplified line.
 
-use geo::{LineString, Point, Simplify};
+use geo::{Haversine, Length, LineString, Point, Simplify};
 use serde::Deserialize;
 use serde_json::value::RawValue;
 
@@ -11,6 +11,8 @@ use crate::geometry::Coordinate;
 const SIMPLIFICATION_TOLERANCE_DEG: f64 = 0.0005;
 /// Bounds the recursion depth and the quadratic worst case of the simplification.
 const MAX_VERTEX_COUNT: usize = 1_000;
+/// A longer line has a wrong vertex, such as a longitude without its sign, and would match unrelated routes.
+const MAX_LINE_LENGTH_M: f64 = 1_000_000.0;
 
 #[derive(Debug, Clone, PartialEq)]
 pub struct Location {
@@ -59,7 +61,7 @@ pub fn create_coordinate(lat: f64, lng: f64) -> Option<Coordinate> {
     Coordinate::from_degrees(lat, lng).ok().filter(|_| (lat, lng) != (0.0, 0.0))
 }
 
-/// Returns no vertices if they all coincide.
+/// Returns no vertices if they all coincide, or if the line exceeds `MAX_LINE_LENGTH_M`.
 pub fn simplify_line(vertices: &[Coordinate]) -> Vec<Coordinate> {
     let stride = vertices.len().div_ceil(MAX_VERTEX_COUNT).max(1);
     let mut points: Vec<Point> =
@@ -68,5 +70,9 @@ pub fn simplify_line(vertices: &[Coordinate]) -> Vec<Coordinate> {
     if points.len() < 2 {
         return Vec::new();
     }
-    LineString::from(points).simplify(SIMPLIFICATION_TOLERANCE_DEG).points().map(Coordinate::from).collect()
+    let line = LineString::from(points).simplify(SIMPLIFICATION_TOLERANCE_DEG);
+    if Haversine.length(&line) > MAX_LINE_LENGTH_M {
+        return Vec::new();
+    }
+    line.points().map(Coordinate::from).collect()
 }

@@ -2,7 +2,7 @@
 
 use std::ops::RangeInclusive;
 
-use chrono::{DateTime, Datelike, FixedOffset, NaiveDate, NaiveTime, Utc};
+use chrono::{DateTime, Datelike, FixedOffset, NaiveDate, NaiveTime, Timelike, Utc};
 
 use super::{RecordResult, SkipReason};
 use crate::incidents::schedule::{Period, ScheduleTimeZone};
@@ -33,8 +33,13 @@ pub fn parse_time_of_day(text: &str) -> Option<TimeOfDay> {
         _ => Some(ScheduleTimeZone::FixedOffset(offset.parse::<FixedOffset>().ok()?.local_minus_utc())),
     };
     let is_next_day = matches!(clock, "24:00" | "24:00:00");
-    let time = if is_next_day { NaiveTime::MIN } else { clock.parse().ok()? };
+    let time = if is_next_day { NaiveTime::MIN } else { remove_leap_second(clock.parse().ok()?)? };
     Some(TimeOfDay { time, time_zone, is_next_day })
+}
+
+/// Reads second 60 as 59. chrono would write it back as 60, which fails the app's validation of a whole response.
+fn remove_leap_second(time: NaiveTime) -> Option<NaiveTime> {
+    time.with_nanosecond(time.nanosecond() % 1_000_000_000)
 }
 
 pub fn parse_timestamp(text: &str) -> Option<Timestamp> {
@@ -95,6 +100,11 @@ mod tests {
         for text in spellings {
             assert_eq!(read_time(text), Ok(expected), "{text}");
         }
+    }
+
+    #[test]
+    fn second_60_is_read_as_59() {
+        assert_eq!(read_time("2027-01-09T10:29:60Z"), Ok("2027-01-09T10:29:59Z".parse().ok()));
     }
 
     #[test]

@@ -57,6 +57,15 @@ fn reads_a_version_4_work_zone() {
 }
 
 #[test]
+fn line_over_1000_km_is_reduced_to_its_marker() {
+    let coordinates = json!([[-105.0, 39.0], [105.1, 39.1]]);
+
+    let record = parse_edited_feature("/geometry/coordinates", coordinates).into_only_record();
+
+    assert_eq!((record.position, record.line), (Coordinate { lat: 39.0, lng: -105.0 }, vec![]));
+}
+
+#[test]
 fn reads_the_flat_properties_of_version_3() {
     let mut feature = edit_feature("/id", Value::Null);
     feature["properties"] = json!({ "road_event_id": 17, "event_type": "work-zone", "road_name": "US 6" });
