@@ -16,6 +16,7 @@ use crate::routes::DevState;
 pub const SAMPLE_ATTRIBUTION: &str = "Sample data";
 /// The position of the sample driver, at the centre of the sample incidents, alert and snow band.
 pub const CHICAGO: Coordinate = Coordinate { lat: 41.8885, lng: -87.6563 };
+const KM_PER_DEGREE: f64 = 111.2;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, clap::ValueEnum)]
 pub enum SampleKind {
@@ -53,4 +54,10 @@ impl Samples {
 
 pub fn build_routes() -> Router<Arc<DevState>> {
     Router::new().merge(alerts::build_routes()).merge(incidents::build_routes()).merge(weather::build_routes())
+}
+
+/// Returns how far east and north of `CHICAGO` a nearby `coordinate` lies.
+fn measure_offset_km(coordinate: Coordinate) -> (f64, f64) {
+    let east_km = (coordinate.lng - CHICAGO.lng) * KM_PER_DEGREE * CHICAGO.lat.to_radians().cos();
+    (east_km, (coordinate.lat - CHICAGO.lat) * KM_PER_DEGREE)
 }

@@ -3,13 +3,14 @@
 use std::f64::consts::FRAC_1_SQRT_2;
 use std::sync::{Arc, LazyLock};
 
+use ambermile_server::geometry::Coordinate;
 use ambermile_server::radar::rules::FRAME_INTERVAL;
 use ambermile_server::radar::{Grid, Product, Scan};
 use ambermile_server::state::SharedState;
 use chrono::{DateTime, DurationRound, Utc};
 use parking_lot::Mutex;
 
-use super::{CHICAGO, SAMPLE_ATTRIBUTION};
+use super::{SAMPLE_ATTRIBUTION, measure_offset_km};
 
 const GRID: Grid = Grid {
     column_count: 480,
@@ -22,7 +23,6 @@ const GRID: Grid = Grid {
 const FRAME_COUNT: usize = 6;
 /// How far the pattern moves from one frame to the next, both east and south.
 const DRIFT_CELLS: usize = 2;
-const KM_PER_DEGREE: f64 = 111.2;
 /// The wavelength in km and the amplitude in dBZ of each layer of texture.
 const NOISE_OCTAVES: [(f64, f64); 4] = [(34.0, 11.0), (11.0, 7.0), (3.6, 6.0), (1.3, 4.5)];
 /// Weaker cells stay dry, which saves computing their texture.
@@ -76,8 +76,7 @@ fn create_scans(newest_frame_time: DateTime<Utc>, age_frames: usize) -> [Arc<Sca
 fn compute_cell(column: usize, row: usize) -> Cell {
     let lng = GRID.west_lng + column as f64 * GRID.cell_width_deg;
     let lat = GRID.north_lat - row as f64 * GRID.cell_height_deg;
-    let east_km = (lng - CHICAGO.lng) * KM_PER_DEGREE * CHICAGO.lat.to_radians().cos();
-    let north_km = (lat - CHICAGO.lat) * KM_PER_DEGREE;
+    let (east_km, north_km) = measure_offset_km(Coordinate { lat, lng });
     let (north_east_km, south_east_km) = ((east_km + north_km) * FRAC_1_SQRT_2, (east_km - north_km) * FRAC_1_SQRT_2);
 
     let snow_band_dbz = compute_echo_dbz(22.0, (north_east_km - 30.0) / 24.0, south_east_km / 180.0);

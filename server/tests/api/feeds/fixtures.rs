@@ -4,7 +4,6 @@ use std::time::{Duration, Instant};
 use ambermile_dev::database::TemporaryDatabase;
 use ambermile_server::feeds;
 use ambermile_server::feeds::schema::{FeedHealth, FeedState, Health};
-use ambermile_server::incidents::schema::IncidentList;
 use flate2::Compression;
 use flate2::write::GzEncoder;
 use serde_json::{Value, json};
@@ -12,6 +11,7 @@ use tempfile::TempDir;
 
 use crate::support::TestApp;
 use crate::support::feed_server::{FeedServer, build_feed_toml};
+use crate::support::incident::WORLD_BBOX;
 use crate::support::process::{ServerProcess, build_server_command};
 
 pub const FEED_ID: &str = "roads";
@@ -106,13 +106,9 @@ pub fn compress_gzip(content: impl AsRef<[u8]>) -> Vec<u8> {
     encoder.finish().unwrap()
 }
 
-pub async fn list_incidents(app: &TestApp) -> IncidentList {
-    app.get("/incidents?bbox=-180,-90,180,90").await.parse_body()
-}
-
 /// Returns the sorted notes of every incident on the map.
 pub async fn list_notes(app: &TestApp) -> Vec<String> {
-    let incidents = list_incidents(app).await.incidents;
+    let incidents = app.list_incidents(WORLD_BBOX).await.incidents;
     itertools::sorted(incidents.into_iter().filter_map(|incident| incident.note)).collect()
 }
 

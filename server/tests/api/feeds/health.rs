@@ -2,7 +2,8 @@ use ambermile_server::feeds::schema::FeedState;
 use chrono::TimeDelta;
 use serde_json::json;
 
-use super::fixtures::{FEED_ID, FEED_PATH, TestFeed, build_work_zone, list_incidents};
+use super::fixtures::{FEED_ID, FEED_PATH, TestFeed, build_work_zone};
+use crate::support::incident::WORLD_BBOX;
 use crate::support::wait_until;
 
 #[tokio::test]
@@ -15,11 +16,11 @@ async fn feed_is_pending_before_its_first_download() {
 #[tokio::test]
 async fn provider_data_is_stale_until_the_first_download() {
     let feed = TestFeed::start_wzdx().await;
-    assert!(list_incidents(&feed.app).await.is_provider_data_stale);
+    assert!(feed.app.list_incidents(WORLD_BBOX).await.is_provider_data_stale);
 
     feed.ingest_work_zones(&[]).await;
 
-    assert!(!list_incidents(&feed.app).await.is_provider_data_stale);
+    assert!(!feed.app.list_incidents(WORLD_BBOX).await.is_provider_data_stale);
 }
 
 #[tokio::test]

@@ -3,7 +3,8 @@
 use axum::http::{StatusCode, header};
 use chrono::TimeDelta;
 
-use super::fixtures::{FEED_PATH, TestFeed, list_incidents, refresh_if_due};
+use super::fixtures::{FEED_PATH, TestFeed, refresh_if_due};
+use crate::support::incident::WORLD_BBOX;
 
 /// Asserts that the download after the current one happens `delay_s` later, and no sooner.
 async fn assert_next_download_after(feed: &TestFeed, delay_s: i64) {
@@ -102,5 +103,6 @@ async fn restart_with_other_settings_applies_them_to_an_unchanged_document() {
 
     refresh_if_due(&restarted_app).await;
 
-    assert_eq!(list_incidents(&restarted_app).await.incidents[0].attribution.as_deref(), Some("Renamed agency"));
+    let list = restarted_app.list_incidents(WORLD_BBOX).await;
+    assert_eq!(list.incidents[0].attribution.as_deref(), Some("Renamed agency"));
 }

@@ -7,14 +7,11 @@ use ambermile_server::geometry::Coordinate;
 use ambermile_server::weather::StepValues;
 use ambermile_server::weather::schema::PrecipitationType;
 
-use crate::samples::CHICAGO;
-
-const KM_PER_DEGREE: f64 = 111.2;
+use crate::samples::measure_offset_km;
 
 /// Returns the weather `hour` hours after the current clock hour.
 pub fn compute_values(coordinate: Coordinate, hour: i64) -> StepValues {
-    let east_km = (coordinate.lng - CHICAGO.lng) * KM_PER_DEGREE * CHICAGO.lat.to_radians().cos();
-    let north_km = (coordinate.lat - CHICAGO.lat) * KM_PER_DEGREE;
+    let (east_km, north_km) = measure_offset_km(coordinate);
     let north_east_km = (east_km + north_km) * FRAC_1_SQRT_2;
     let is_within = |radius_km: f64, [east, north]: [f64; 2]| (east_km - east).hypot(north_km - north) < radius_km;
     // Each series lists hours 0 to 4; later hours repeat the last value.
