@@ -2,12 +2,25 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
 module.exports = defineConfig([
-  globalIgnores(['**/.expo', '**/dist', '**/expo-env.d.ts', 'android', 'ios', 'server', 'src/lib/api/generated']),
+  globalIgnores([
+    '**/.expo',
+    '**/dist',
+    '**/expo-env.d.ts',
+    'android',
+    'ios',
+    'server/target',
+    'src/lib/api/generated',
+  ]),
   expoConfig,
   { settings: { 'import/resolver': { typescript: true } } },
   {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    // A separate npm project, whose packages the root does not install.
+    files: ['server/data/generator/*.ts'],
+    rules: { 'import/no-unresolved': 'off' },
   },
   {
     files: ['**/*.{ts,tsx}'],
@@ -17,7 +30,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.{ts,tsx}', 'src/**/*.{ts,tsx}', 'dev/**/*.{ts,tsx}'],
+    files: ['*.{ts,tsx}', 'src/**/*.{ts,tsx}', 'dev/**/*.{ts,tsx}', 'server/**/*.ts'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
@@ -26,6 +39,10 @@ module.exports = defineConfig([
     files: ['index.tsx', 'src/**/*.{ts,tsx}'],
     rules: {
       'no-console': 'error',
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Import a subpath: the index adds 200 KB to the bundle.', allowTypeImports: true },
+      ],
       'import/no-restricted-paths': [
         'error',
         {

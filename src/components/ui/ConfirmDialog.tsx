@@ -18,8 +18,6 @@ interface ConfirmDialogProps {
   onConfirm: () => void;
   /** Also called for Android's Back. */
   onCancel: () => void;
-  /** iOS only: called once the dialog has disappeared, when the modal under it can be closed too. */
-  onDismiss?: () => void;
 }
 
 export function ConfirmDialog({
@@ -32,7 +30,6 @@ export function ConfirmDialog({
   isLoading = false,
   onConfirm,
   onCancel,
-  onDismiss,
 }: ConfirmDialogProps): ReactElement {
   return (
     <Modal
@@ -42,7 +39,6 @@ export function ConfirmDialog({
       animationType="fade"
       visible={isVisible}
       onRequestClose={onCancel}
-      onDismiss={onDismiss}
     >
       <View style={styles.scrim}>
         <View role="alertdialog" aria-modal onAccessibilityEscape={onCancel} style={styles.dialog}>
