@@ -7,6 +7,5 @@ export default defineConfig({
     '@hey-api/client-axios',
     { name: 'zod', dates: { offset: true }, requests: false },
     { name: '@hey-api/sdk', validator: { response: 'zod' } },
-    '@tanstack/react-query',
   ],
 });

@@ -70,9 +70,7 @@ function updateRegionCodes(towns: Town[]): Town[] {
     const codes = findNewerRows(town).map((row) => row.regionCode);
     return codes.includes(town.regionCode) ? town.regionCode : codes.at(0);
   });
-  const unchangedCodes = new Set(
-    newerCodes.filter((code, index) => code === towns[index].regionCode),
-  );
+  const unchangedCodes = new Set(newerCodes.filter((code, index) => code === towns[index].regionCode));
   return towns.map((town, index) => {
     const isUnchanged = unchangedCodes.has(town.regionCode);
     const fallbackCode = isUnchanged ? town.regionCode : `${getCountryCode(town)}.`;
@@ -95,9 +93,7 @@ function readNewerTownLocations(): TownLocation[] {
 /** Keeps the first row of a town that GeoNames lists more than once. */
 function removeDuplicates(towns: Town[]): Town[] {
   const findRows = createNamesakeFinder(towns);
-  return towns.filter(
-    (town) => findRows(town).find((row) => row.regionCode === town.regionCode) === town,
-  );
+  return towns.filter((town) => findRows(town).find((row) => row.regionCode === town.regionCode) === town);
 }
 
 /** Returns a function that finds the `rows` with a town's name, country and approximate position. */

@@ -2,8 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useIsFocused } from 'expo-router';
 
-import type { RadarFrame } from '@/lib/api/generated';
-import { listRadarFramesOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { listRadarFrames, type RadarFrame } from '@/lib/api/generated';
 import { formatBoundingBox, measureWidthDeg, wrapBoundingBox, type BoundingBox } from '@/lib/geo';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 import { useNow } from '@/lib/hooks/useNow';
@@ -43,8 +42,10 @@ export function useRadar(bbox: BoundingBox | null): Radar {
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const now = useNow();
+  const query = { bbox: bbox ? formatBoundingBox(roundOutward(bbox)) : undefined };
   const result = useQuery({
-    ...listRadarFramesOptions({ query: { bbox: bbox ? formatBoundingBox(roundOutward(bbox)) : undefined } }),
+    queryKey: ['radarFrames', query],
+    queryFn: async ({ signal }) => (await listRadarFrames({ query, signal, throwOnError: true })).data,
     enabled: bbox !== null && isFocused,
     placeholderData: keepPreviousData,
     refetchInterval: REFRESH_INTERVAL_MS,

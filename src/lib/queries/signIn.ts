@@ -4,7 +4,6 @@ import { createURL } from 'expo-linking';
 
 import { AUTH_CALLBACK_PATH } from '@/constants/authCallback';
 import * as api from '@/lib/api/generated';
-import { listSignInProvidersOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { useServices } from '@/lib/services';
 import { setSession } from '@/lib/stores/session';
 
@@ -25,7 +24,11 @@ export function useVerifyCode(): UseMutationResult<api.Session, Error, api.Verif
 
 /** Returns the server's social provider, or undefined while it is unknown or none is configured. */
 export function useSignInProvider(): api.SignInProvider | undefined {
-  return useQuery(listSignInProvidersOptions()).data?.providers[0];
+  const { data } = useQuery({
+    queryKey: ['signInProviders'],
+    queryFn: async ({ signal }) => (await api.listSignInProviders({ signal, throwOnError: true })).data,
+  });
+  return data?.providers[0];
 }
 
 /** Runs the server's OpenID Connect flow in the system browser, with PKCE. */

@@ -1,7 +1,6 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { GeocodeResultList } from '@/lib/api/generated';
-import { searchTownsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { searchTowns, type GeocodeResultList } from '@/lib/api/generated';
 import { roundCoordinate, type Coordinate } from '@/lib/geo';
 
 export const MAX_SEARCH_LENGTH = 100;
@@ -14,8 +13,10 @@ export function isSearchable(text: string): boolean {
 
 /** Searches for `text`, ranking towns near `origin` higher. The previous results stay while the next ones load. */
 export function useTownSearch(text: string, origin: Coordinate): UseQueryResult<GeocodeResultList> {
+  const query = { q: text.trim(), ...roundCoordinate(origin, RANKING_STEP_DEG) };
   return useQuery({
-    ...searchTownsOptions({ query: { q: text.trim(), ...roundCoordinate(origin, RANKING_STEP_DEG) } }),
+    queryKey: ['townSearch', query],
+    queryFn: async ({ signal }) => (await searchTowns({ query, signal, throwOnError: true })).data,
     enabled: isSearchable(text),
     placeholderData: isSearchable(text) ? keepPreviousData : undefined,
     // Cached queries would be a search history.

@@ -3,7 +3,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import uuid from 'react-native-uuid';
 
 import { classifyError } from '@/lib/api/errors';
-import { createIncidentMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { createIncident } from '@/lib/api/generated';
 import { cacheIncident } from '@/lib/queries/incidents';
 import { removeReport, updateReport, useReportQueueStore } from '@/lib/stores/reportQueue';
 import { useSessionStore } from '@/lib/stores/session';
@@ -32,8 +32,10 @@ export async function sendReport(
     const ageSeconds = Math.max(0, differenceInSeconds(Date.now(), report.createdAtMs));
     const body = { ...report.payload, localId, ageSeconds };
     // As a mutation, a failure also reaches the query client's crash reporting.
-    const mutation = new MutationObserver(queryClient, createIncidentMutation());
-    const incident = await mutation.mutate({ body, auth: session.token, timeout: timeoutMs });
+    const mutation = new MutationObserver(queryClient, {
+      mutationFn: () => createIncident({ body, auth: session.token, timeout: timeoutMs, throwOnError: true }),
+    });
+    const { data: incident } = await mutation.mutate();
     cacheIncident(queryClient, incident, report.userId);
     removeReport(localId);
     return { isPosted: true };
