@@ -7,12 +7,13 @@ use ambermile_server::database::open_connection;
 use anyhow::Context;
 use sqlx::postgres::PgConnectOptions;
 use sqlx::{AssertSqlSafe, PgConnection};
-use tokio::time::timeout;
+use tokio::time::{sleep, timeout};
 use uuid::Uuid;
 
 const DEFAULT_DATABASE_URL: &str = "postgres://localhost/ambermile_dev";
 const MAINTENANCE_DATABASE: &str = "postgres";
 const DROP_WAIT_TIMEOUT: Duration = Duration::from_secs(3);
+const DROP_RETRY_DELAY: Duration = Duration::from_secs(1);
 
 pub fn read_database_options() -> anyhow::Result<PgConnectOptions> {
     Environment::PROCESS.read_or_default("DATABASE_URL", DEFAULT_DATABASE_URL)
@@ -69,7 +70,7 @@ impl Drop for TemporaryDatabase {
 
 async fn create_database(options: &PgConnectOptions) -> anyhow::Result<()> {
     let statement = format!("CREATE DATABASE {}", quote_database_name(options)?);
-    execute_statement(open_maintenance_connection(options).await?, statement).await
+    execute_statement(&mut open_maintenance_connection(options).await?, &statement).await
 }
 
 /// Stops waiting after `DROP_WAIT_TIMEOUT`; PostgreSQL still completes the statement. It waits for every connection
@@ -77,8 +78,16 @@ async fn create_database(options: &PgConnectOptions) -> anyhow::Result<()> {
 #[tokio::main(flavor = "current_thread")]
 async fn drop_database(options: &PgConnectOptions) -> anyhow::Result<()> {
     let statement = format!("DROP DATABASE {} WITH (FORCE)", quote_database_name(options)?);
-    let connection = open_maintenance_connection(options).await?;
-    timeout(DROP_WAIT_TIMEOUT, execute_statement(connection, statement)).await.unwrap_or(Ok(()))
+    let mut connection = open_maintenance_connection(options).await?;
+    let attempts = async {
+        // An ordinary role is refused while a process of another role, such as autovacuum, is in the database.
+        if execute_statement(&mut connection, &statement).await.is_err() {
+            sleep(DROP_RETRY_DELAY).await;
+            execute_statement(&mut connection, &statement).await?;
+        }
+        Ok(())
+    };
+    timeout(DROP_WAIT_TIMEOUT, attempts).await.unwrap_or(Ok(()))
 }
 
 fn quote_database_name(options: &PgConnectOptions) -> anyhow::Result<String> {
@@ -90,8 +99,8 @@ async fn open_maintenance_connection(options: &PgConnectOptions) -> anyhow::Resu
     open_connection(&options.clone().database(MAINTENANCE_DATABASE)).await
 }
 
-async fn execute_statement(mut connection: PgConnection, statement: String) -> anyhow::Result<()> {
-    let result = sqlx::raw_sql(AssertSqlSafe(statement.as_str())).execute(&mut connection).await;
+async fn execute_statement(connection: &mut PgConnection, statement: &str) -> anyhow::Result<()> {
+    let result = sqlx::raw_sql(AssertSqlSafe(statement)).execute(connection).await;
     result.map_err(|error| anyhow::anyhow!("{statement} failed: {error}"))?;
     Ok(())
 }
