@@ -16,6 +16,7 @@ const ENDPOINT_RADIUS_M: f64 = 5_000.0;
 const QUERY_INTERVAL_M: f64 = 10_000.0;
 /// An incident's line is tested at points this far apart, which misjudges a distance of 2 km by under 3 m.
 const LINE_SAMPLE_SPACING_M: f64 = 200.0;
+const TYPICAL_CANDIDATE_COUNT: usize = 400;
 
 pub struct CorridorIncident<'a> {
     pub incident: &'a ActiveIncident,
@@ -39,7 +40,7 @@ pub fn count_endpoint_incidents(view: &IndexView, endpoint: Coordinate) -> usize
 
 fn find_incidents_within<'a>(view: &'a IndexView, line: &GuideLine, radius_m: f64) -> Vec<CorridorIncident<'a>> {
     let query_radius_m = radius_m.hypot(QUERY_INTERVAL_M.min(line.length_m) / 2.0);
-    let mut visited_ids = HashSet::new();
+    let mut visited_ids = HashSet::with_capacity(TYPICAL_CANDIDATE_COUNT);
     let mut incidents = Vec::new();
     for (_, center) in line.sample_points(QUERY_INTERVAL_M) {
         view.visit_incidents(BoundingBox::from_circle(center, query_radius_m), |incident| {

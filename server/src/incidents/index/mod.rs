@@ -15,7 +15,7 @@ use tokio::sync::broadcast;
 use uuid::Uuid;
 
 use super::activity::{Activity, evaluate_activity};
-use super::schema::{IncidentStatus, IncidentSummary};
+use super::schema::{IncidentSource, IncidentStatus, IncidentSummary};
 use crate::entity::incident;
 use crate::geometry::{BoundingBox, Coordinate};
 use crate::state::AppState;
@@ -35,7 +35,11 @@ impl ActiveIncident {
 
     /// Empty for an incident at one point.
     pub fn line(&self) -> &[Coordinate] {
-        self.row.line.as_ref().map_or(&[], |line| &line.0)
+        match self.summary.source {
+            // A report has no line, and reading its `row` would cost a route one cache miss per candidate.
+            IncidentSource::Community => &[],
+            IncidentSource::Provider => self.row.line.as_ref().map_or(&[], |line| &line.0),
+        }
     }
 }
 
