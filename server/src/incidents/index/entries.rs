@@ -101,8 +101,13 @@ impl Entries {
     fn store_row(&mut self, row: Arc<incident::Model>, now: DateTime<Utc>) -> Option<IncidentEvent> {
         let (id, version) = (row.id, row.version);
         let activity = evaluate_activity(&row, &self.feeds, now);
-        let active = (activity.status == IncidentStatus::Active)
-            .then(|| Arc::new(ActiveIncident { summary: build_summary(&row, &activity), row: row.clone() }));
+        let active = (activity.status == IncidentStatus::Active).then(|| {
+            Arc::new(ActiveIncident {
+                summary: build_summary(&row, &activity),
+                row: row.clone(),
+                has_line: row.line.is_some(),
+            })
+        });
         let can_become_active = row.source == IncidentSource::Provider && row.status == IncidentStatus::Active;
         let entry = if active.is_some() || can_become_active {
             Entry { version, row: Some(row), active, due_at: activity.valid_until }

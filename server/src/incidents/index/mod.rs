@@ -15,7 +15,7 @@ use tokio::sync::broadcast;
 use uuid::Uuid;
 
 use super::activity::{Activity, evaluate_activity};
-use super::schema::{IncidentSource, IncidentStatus, IncidentSummary};
+use super::schema::{IncidentStatus, IncidentSummary};
 use crate::entity::incident;
 use crate::geometry::{BoundingBox, Coordinate};
 use crate::state::AppState;
@@ -26,6 +26,8 @@ const EVENT_BATCH_CAPACITY: usize = 1024;
 pub struct ActiveIncident {
     pub summary: IncidentSummary,
     pub row: Arc<incident::Model>,
+    /// Most incidents have none, and reading `row` to learn that costs a route one cache miss per candidate.
+    has_line: bool,
 }
 
 impl ActiveIncident {
@@ -35,11 +37,10 @@ impl ActiveIncident {
 
     /// Empty for an incident at one point.
     pub fn line(&self) -> &[Coordinate] {
-        match self.summary.source {
-            // A report has no line, and reading its `row` would cost a route one cache miss per candidate.
-            IncidentSource::Community => &[],
-            IncidentSource::Provider => self.row.line.as_ref().map_or(&[], |line| &line.0),
+        if !self.has_line {
+            return &[];
         }
+        self.row.line.as_ref().map_or(&[], |line| &line.0)
     }
 }
 
