@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Name prefixes of the packages that ship untranspiled code or only ES modules. */
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
@@ -31,6 +33,6 @@ module.exports = {
   // The first test of a file also transforms the whole app.
   testTimeout: 240_000,
   // Each worker runs its own server with its own database connections.
-  maxWorkers: 2,
+  maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: '1GB',
 };
