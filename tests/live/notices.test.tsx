@@ -36,8 +36,9 @@ async function chooseChicago() {
   await waitUntilIdle();
 }
 
+/** A toast is announced as "message. detail"; this returns the messages. */
 function listShownToasts() {
-  return announceToast.mock.calls.map(([message]) => message);
+  return announceToast.mock.calls.map(([announcement]) => announcement.split('. ')[0]);
 }
 
 describe('a reporter', () => {
